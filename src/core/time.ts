@@ -22,7 +22,7 @@ export function splitDuration(durationMs: number): DurationParts {
   };
 }
 
-/** Rounds `timestamp` down to a multiple of `unitMs`. */
-export function truncateTimestamp(timestamp: Timestamp, unitMs: number): Timestamp {
-  return Math.floor(timestamp / unitMs) * unitMs;
+/** Rounds a timestamp or a duration down to a multiple of `unitMs`. */
+export function truncateToUnit(valueMs: number, unitMs: number): number {
+  return Math.floor(valueMs / unitMs) * unitMs;
 }

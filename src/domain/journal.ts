@@ -1,0 +1,54 @@
+import type { Timestamp } from '@/core/time';
+import type { Challenge } from './challenge';
+import { getDayNumber, getPlannedEnd } from './streak';
+
+export interface JournalEntry {
+  id: string;
+  /** Null for a General entry. */
+  challengeId: string | null;
+  body: string;
+  createdAt: Timestamp;
+  updatedAt: Timestamp;
+}
+
+/** What the editor holds. `id` is the id that the entry has, or will have once saved. */
+export type EntryContent = Pick<JournalEntry, 'id' | 'challengeId' | 'body'>;
+
+export interface Draft extends EntryContent {
+  updatedAt: Timestamp;
+}
+
+export interface EntryPosition {
+  attemptNumber: number;
+  dayNumber: number;
+}
+
+export function hasSameContent(first: EntryContent, second: EntryContent): boolean {
+  return first.body.trim() === second.body.trim() && first.challengeId === second.challengeId;
+}
+
+/**
+ * Returns the attempt and day that contain `createdAt`, or null if no attempt does. Attempts
+ * overlap after the clock is set back, and then the one with the highest number is used.
+ */
+export function locateEntry(challenge: Challenge, createdAt: Timestamp): EntryPosition | null {
+  const attempt = challenge.attempts.findLast(
+    ({ startedAt, endedAt }) =>
+      startedAt <= createdAt &&
+      createdAt <= (endedAt ?? getPlannedEnd(startedAt, challenge.durationDays)),
+  );
+  if (!attempt) return null;
+  return { attemptNumber: attempt.number, dayNumber: getDayNumber(challenge, attempt, createdAt) };
+}
+
+/** Omits drafts equal to their saved entry, which remain if the app stops in the middle of a save. */
+export function listUnsavedDrafts(
+  drafts: readonly Draft[],
+  entries: readonly JournalEntry[],
+): Draft[] {
+  return drafts
+    .filter(
+      (draft) => !entries.some((entry) => entry.id === draft.id && hasSameContent(entry, draft)),
+    )
+    .sort((first, second) => second.updatedAt - first.updatedAt);
+}
