@@ -1,0 +1,143 @@
+import { createStore, type StoreApi } from 'zustand';
+import { removeById, upsertById } from '@/core/collections';
+import type { JournalReader, JournalRepository } from '@/data/journalRepository';
+import type { Draft, EntryContent, JournalEntry } from '@/domain/journal';
+import type { Services } from '@/services/services';
+import type { ActionResult } from './actionErrors';
+
+const ENTRY_BATCH_SIZE = 250;
+
+interface JournalData {
+  /** While 'loading', `entries` holds the newest entries read so far. */
+  loadStatus: 'idle' | 'loading' | 'ready' | 'failed';
+  /** Newest first, by `createdAt`. */
+  entries: JournalEntry[];
+  drafts: Draft[];
+  unreadableCount: number;
+}
+
+export interface JournalState extends JournalData {
+  loadJournal: () => Promise<void>;
+  /** Forgets what was loaded and cancels a load in progress. Storage is unchanged. */
+  unloadJournal: () => void;
+  saveEntry: (content: EntryContent) => ActionResult<JournalEntry>;
+  deleteEntry: (id: string) => ActionResult<null>;
+  deleteLinkedEntries: (challengeId: string) => ActionResult<null>;
+  saveDraft: (content: EntryContent) => ActionResult<null>;
+  discardDraft: (id: string) => ActionResult<null>;
+  /** Needs no write: the repository reads a link to a deleted challenge as General. */
+  unlinkDrafts: (challengeId: string) => void;
+}
+
+const UNLOADED: JournalData = { loadStatus: 'idle', entries: [], drafts: [], unreadableCount: 0 };
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+export function createJournalStore(
+  { clock }: Services,
+  repository: JournalRepository,
+): StoreApi<JournalState> {
+  return createStore<JournalState>((set, get) => {
+    let currentLoadId = 0;
+
+    function mergeEntries(updates: JournalEntry[]): JournalEntry[] {
+      const entries = upsertById(get().entries, updates);
+      return entries.sort(
+        (first, second) => second.createdAt - first.createdAt || (first.id < second.id ? 1 : -1),
+      );
+    }
+
+    async function loadEntries(reader: JournalReader, loadId: number): Promise<void> {
+      for (let offset = 0; offset < reader.entryCount; offset += ENTRY_BATCH_SIZE) {
+        if (offset > 0) await yieldToEventLoop();
+        const batch = await reader.readEntries(offset, ENTRY_BATCH_SIZE);
+        if (loadId !== currentLoadId) return;
+        if (!batch.ok) {
+          set({ loadStatus: 'failed' });
+          return;
+        }
+        set({
+          entries: mergeEntries(batch.value.records),
+          unreadableCount: get().unreadableCount + batch.value.unreadableCount,
+        });
+      }
+      set({ loadStatus: 'ready' });
+    }
+
+    return {
+      ...UNLOADED,
+
+      loadJournal: async () => {
+        if (get().loadStatus === 'loading') return;
+        const loadId = ++currentLoadId;
+        set({ ...UNLOADED, loadStatus: 'loading' });
+
+        const reader = await repository.openReader();
+        if (loadId !== currentLoadId) return;
+        if (!reader.ok) {
+          set({ loadStatus: 'failed' });
+          return;
+        }
+        const { records: drafts, unreadableCount } = reader.value.drafts;
+        set({ drafts, unreadableCount });
+        await loadEntries(reader.value, loadId);
+      },
+
+      unloadJournal: () => {
+        currentLoadId += 1;
+        set(UNLOADED);
+      },
+
+      saveEntry: async (content) => {
+        const result = await repository.writeEntry(content, clock.getNow());
+        if (!result.ok) return result;
+        set({ entries: mergeEntries([result.value]) });
+        // If this removal fails, the draft equals its entry and listUnsavedDrafts omits it.
+        await get().discardDraft(content.id);
+        return result;
+      },
+
+      deleteEntry: async (id) => {
+        const draftResult = await get().discardDraft(id);
+        if (!draftResult.ok) return draftResult;
+        const result = await repository.removeEntry(id);
+        if (result.ok) set({ entries: removeById(get().entries, id) });
+        return result;
+      },
+
+      deleteLinkedEntries: async (challengeId) => {
+        const result = await repository.removeLinkedEntries(challengeId);
+        if (result.ok) {
+          set({ entries: get().entries.filter((entry) => entry.challengeId !== challengeId) });
+        } else {
+          // The removal is not atomic, so some of the entries may be gone.
+          get().unloadJournal();
+          await get().loadJournal();
+        }
+        return result;
+      },
+
+      saveDraft: async (content) => {
+        const draft: Draft = { ...content, updatedAt: clock.getNow() };
+        const result = await repository.writeDraft(draft);
+        if (result.ok) set({ drafts: upsertById(get().drafts, [draft]) });
+        return result;
+      },
+
+      discardDraft: async (id) => {
+        const result = await repository.removeDraft(id);
+        if (result.ok) set({ drafts: removeById(get().drafts, id) });
+        return result;
+      },
+
+      unlinkDrafts: (challengeId) => {
+        const drafts = get().drafts.map((draft) =>
+          draft.challengeId === challengeId ? { ...draft, challengeId: null } : draft,
+        );
+        set({ drafts });
+      },
+    };
+  });
+}
