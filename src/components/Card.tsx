@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { getOutlinedSurface, SPACE } from './theme';
+import { createThemedStyles } from './themeContext';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  /** Makes the whole card one button. */
+  onPress?: () => void;
+  /** What a screen reader says in place of a pressable card's contents. */
+  spokenLabel?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Card({ onPress, spokenLabel, style, children }: CardProps): ReactElement {
+  const cardStyle = [useThemedStyles().card, style];
+  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  return (
+    <Touchable aria-label={spokenLabel} onPress={onPress} style={cardStyle}>
+      {children}
+    </Touchable>
+  );
+}
+
+const useThemedStyles = createThemedStyles((palette) => ({
+  card: {
+    gap: SPACE.tiny,
+    padding: SPACE.medium,
+    ...getOutlinedSurface(palette),
+  },
+}));

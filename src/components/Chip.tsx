@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { MIN_TARGET_SIZE, getOutlinedSurface, SPACE } from './theme';
+import { createThemedStyles } from './themeContext';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface ChipProps {
+  label: string;
+  spokenLabel?: string;
+  /** When set, the chip is a radio button. When omitted, it is a plain button. */
+  isSelected?: boolean;
+  /** Shares its row equally with its siblings. */
+  isStretched?: boolean;
+  onPress: () => void;
+}
+
+export function Chip({
+  label,
+  spokenLabel,
+  isSelected,
+  isStretched,
+  onPress,
+}: ChipProps): ReactElement {
+  const styles = useThemedStyles();
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={spokenLabel}
+      onPress={onPress}
+      style={[styles.pill, isStretched && styles.stretched, isSelected && styles.selected]}
+    >
+      <Typography variant="label" color={isSelected ? 'onBrand' : 'quietInk'} style={styles.label}>
+        {label}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const useThemedStyles = createThemedStyles((palette) => ({
+  pill: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.large,
+    paddingVertical: SPACE.tiny,
+    ...getOutlinedSurface(palette, MIN_TARGET_SIZE / 2),
+  },
+  stretched: { flexGrow: 1, paddingHorizontal: SPACE.small },
+  selected: { backgroundColor: palette.brand, borderColor: palette.brand },
+  label: { textAlign: 'center' },
+}));
