@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Typography } from '@/components/Typography';
+import { getLatestAttempt, isActive } from '@/domain/challenge';
+import { getLongestStreak, getStreakDays } from '@/domain/streak';
+import { useTick } from '@/hooks/useTick';
+import { describeTerms } from '../categories';
+import { ChallengeLoader, type ChallengeProps } from '../ChallengeLoader';
+import { StatisticsCard } from '../StatisticsCard';
+import { useChallengeNotes } from '../useChallengeNotes';
+import { DayGridCard } from './DayGridCard';
+import { DetailActions } from './DetailActions';
+import { ResultHero } from './ResultHero';
+import { TimerHero } from './TimerHero';
+
+function StreakStatistics({ challenge }: ChallengeProps): ReactElement {
+  const streakDays = useTick((now) => getStreakDays(challenge, now));
+  const longestDays = useTick((now) => getLongestStreak(challenge, now));
+  return (
+    <StatisticsCard
+      statistics={[
+        {
+          label: isActive(challenge) ? 'Current streak' : 'Final streak',
+          value: String(streakDays),
+        },
+        { label: 'Longest streak', value: String(longestDays) },
+        { label: 'Attempt', value: `#${getLatestAttempt(challenge).number}` },
+      ]}
+    />
+  );
+}
+
+function ChallengeDetail({ challenge }: ChallengeProps): ReactElement {
+  const notes = useChallengeNotes(challenge);
+  const notePositions = notes?.positionsByAttempt.get(getLatestAttempt(challenge).number) ?? [];
+  const noteDays = [...new Set(notePositions.map((position) => position.dayNumber))];
+
+  const header = {
+    title: challenge.title,
+    subtitle: describeTerms(challenge),
+    hasBackButton: true,
+    actions: isActive(challenge) && (
+      <IconButton
+        label="Edit"
+        icon="create-outline"
+        onPress={() => router.navigate(`/challenge/${challenge.id}/edit`)}
+      />
+    ),
+  };
+
+  return (
+    <ScrollScreen header={header} pageTitle="Challenge" isHeaderScrollable>
+      {challenge.endedAt === null ? (
+        <TimerHero challenge={challenge} />
+      ) : (
+        <ResultHero challenge={challenge} endedAt={challenge.endedAt} />
+      )}
+      <StreakStatistics challenge={challenge} />
+      <Card>
+        <Typography variant="section">Failure rule</Typography>
+        <Typography>{challenge.rule}</Typography>
+      </Card>
+      <DayGridCard challenge={challenge} noteDays={noteDays} />
+      <DetailActions challenge={challenge} noteCount={notes?.totalCount} />
+    </ScrollScreen>
+  );
+}
+
+export function DetailScreen(): ReactElement {
+  return <ChallengeLoader component={ChallengeDetail} />;
+}
