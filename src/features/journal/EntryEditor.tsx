@@ -1,0 +1,148 @@
+import { useState, type ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import * as v from 'valibot';
+import { Button } from '@/components/Button';
+import { FormTextField } from '@/components/FormTextField';
+import { layout } from '@/components/layout';
+import { navigateBack } from '@/components/navigateBack';
+import { Notice } from '@/components/Notice';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Section } from '@/components/Section';
+import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
+import { useSheet } from '@/components/sheet/sheetContext';
+import { useDiscardGuard } from '@/components/sheet/useDiscardGuard';
+import { SPACE } from '@/components/theme';
+import { formatDateTime } from '@/core/dateFormat';
+import { getExcerpt } from '@/core/text';
+import { entryBodySchema, TEXT_LIMITS } from '@/domain/fields';
+import type { JournalEntry } from '@/domain/journal';
+import { useToday } from '@/hooks/useTick';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { getFailureMessage, type ActionResult } from '@/state/actionErrors';
+import { useJournal } from '@/state/storeHooks';
+import { ChallengeChips } from './ChallengeChips';
+import type { EditorContent } from './editorContent';
+import { GENERAL_FILTER, getFilterChallengeId } from './journalFilter';
+import { useDraftSync } from './useDraftSync';
+
+const MAX_QUOTE_LENGTH = 60;
+
+const entryFormSchema = v.object({ body: entryBodySchema, link: v.string() });
+
+export function EntryEditor({ initialContent, savedEntry }: EditorContent): ReactElement {
+  const { id } = initialContent;
+  const today = useToday();
+  const { openSheet } = useSheet();
+  const saveEntry = useJournal((state) => state.saveEntry);
+  const deleteEntry = useJournal((state) => state.deleteEntry);
+  const discardDraft = useJournal((state) => state.discardDraft);
+  const [saveFailure, setSaveFailure] = useState<string | null>(null);
+
+  const { control, formState, handleSubmit } = useValidatedForm(entryFormSchema, {
+    body: initialContent.body,
+    link: initialContent.challengeId ?? GENERAL_FILTER,
+  });
+  const body = useWatch({ control, name: 'body' });
+  const link = useController({ control, name: 'link' }).field;
+  const challengeId = getFilterChallengeId(link.value);
+  const { hasChanges, draftProblem } = useDraftSync({ id, challengeId, body }, savedEntry);
+  const disableDiscardGuard = useDiscardGuard(draftProblem !== null, 'Discard this text?');
+
+  /** Leaves the editor if `action` succeeds. Otherwise returns the message to show. */
+  async function leaveAfter(action: ActionResult<unknown>): Promise<string | null> {
+    const result = await action;
+    if (result.ok) {
+      disableDiscardGuard();
+      navigateBack();
+    }
+    return getFailureMessage(result);
+  }
+
+  const handleSave = handleSubmit(async (values) => {
+    setSaveFailure(await leaveAfter(saveEntry({ id, challengeId, body: values.body })));
+  });
+
+  function confirmDiscard(): void {
+    openSheet(
+      <ConfirmSheet
+        title="Discard this draft?"
+        consequence={
+          savedEntry
+            ? 'The entry stays as it was last saved.'
+            : `“${getExcerpt(body, MAX_QUOTE_LENGTH)}” is not kept.`
+        }
+        confirmLabel="Discard"
+        onConfirm={() => leaveAfter(discardDraft(id))}
+      />,
+    );
+  }
+
+  function confirmDelete(entry: JournalEntry): void {
+    openSheet(
+      <ConfirmSheet
+        title="Delete this entry?"
+        consequence={`“${getExcerpt(entry.body, MAX_QUOTE_LENGTH)}” is removed from your journal.`}
+        confirmLabel="Delete"
+        onConfirm={() => leaveAfter(deleteEntry(id))}
+      />,
+    );
+  }
+
+  const header = {
+    title: savedEntry ? 'Edit entry' : 'New entry',
+    subtitle: savedEntry && formatDateTime(savedEntry.createdAt, today),
+    hasBackButton: true,
+    actions: (
+      <Button
+        label="Save"
+        isDisabled={formState.errors.body !== undefined || formState.isSubmitting}
+        onPress={handleSave}
+        style={styles.saveButton}
+      />
+    ),
+  };
+
+  return (
+    <ScrollScreen header={header}>
+      <Notice message={saveFailure} />
+      <Notice message={draftProblem} tone="caution" />
+      <Section label="Linked to">
+        <ChallengeChips label="Linked to" selectedValue={link.value} onSelect={link.onChange} />
+      </Section>
+      <FormTextField
+        control={control}
+        name="body"
+        label="Entry"
+        multiline
+        autoFocus={initialContent.body === ''}
+        placeholder="Write something to save."
+        characterLimit={TEXT_LIMITS.entry}
+        hint={
+          hasChanges && !draftProblem ? 'Kept as a draft until you save or discard it.' : undefined
+        }
+        sectionStyle={layout.grow}
+        style={styles.body}
+      />
+      <View style={layout.wrappingRow}>
+        {hasChanges && (
+          <Button label="Discard draft" kind="plain" onPress={confirmDiscard} style={layout.grow} />
+        )}
+        {savedEntry && (
+          <Button
+            label="Delete"
+            kind="destructiveTinted"
+            onPress={() => confirmDelete(savedEntry)}
+            style={layout.grow}
+          />
+        )}
+      </View>
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  saveButton: { paddingHorizontal: SPACE.wide },
+  // A set height makes long text scroll inside the field, which then keeps the cursor in view.
+  body: { flexGrow: 1, height: 96 },
+});
