@@ -1,0 +1,3 @@
+import { HomeScreen } from '@/features/challenges/home/HomeScreen';
+
+export default HomeScreen;

@@ -1,0 +1,3 @@
+import { JournalScreen } from '@/features/journal/JournalScreen';
+
+export default JournalScreen;

@@ -1,0 +1,3 @@
+import { SkyScreen } from '@/features/sky/SkyScreen';
+
+export default SkyScreen;

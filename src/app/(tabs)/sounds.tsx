@@ -1,0 +1,3 @@
+import { SoundsScreen } from '@/features/sounds/SoundsScreen';
+
+export default SoundsScreen;

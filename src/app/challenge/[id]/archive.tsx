@@ -1,0 +1,3 @@
+import { ArchiveScreen } from '@/features/challenges/archive/ArchiveScreen';
+
+export default ArchiveScreen;

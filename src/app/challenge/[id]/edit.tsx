@@ -1,0 +1,3 @@
+import { EditChallengeScreen } from '@/features/challenges/form/EditChallengeScreen';
+
+export default EditChallengeScreen;

@@ -1,0 +1,3 @@
+import { DetailScreen } from '@/features/challenges/detail/DetailScreen';
+
+export default DetailScreen;

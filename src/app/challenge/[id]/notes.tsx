@@ -1,0 +1,3 @@
+import { NotesScreen } from '@/features/journal/NotesScreen';
+
+export default NotesScreen;

@@ -1,0 +1,3 @@
+import { NewChallengeScreen } from '@/features/challenges/form/NewChallengeScreen';
+
+export default NewChallengeScreen;

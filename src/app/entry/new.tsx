@@ -1,0 +1,3 @@
+import { EntryScreen } from '@/features/journal/EntryScreen';
+
+export default EntryScreen;

@@ -1,0 +1,3 @@
+import { PastChallengesScreen } from '@/features/challenges/archive/PastChallengesScreen';
+
+export default PastChallengesScreen;
