@@ -1,0 +1,4 @@
+require('tsx/cjs');
+const { createExpoConfig } = require('../app.config.ts');
+
+module.exports = createExpoConfig('..');
