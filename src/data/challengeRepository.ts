@@ -6,6 +6,7 @@ import { CHALLENGE_PREFIX, filterKeys, getChallengeKey } from './keys';
 import type { KeyValueStorage } from './keyValueStorage';
 import { encodeRecord } from './recordCodec';
 import { readRecord, readRecords, type ReadError, type RecordBatch } from './recordReader';
+import { writeRecord } from './recordWriter';
 import type { StorageQueue, StorageResult } from './storageQueue';
 
 // Android writes a value over 2 MiB but cannot read it back. Both limits are in UTF-8 bytes.
@@ -62,7 +63,12 @@ export function createChallengeRepository({ enqueueTask }: StorageQueue): Challe
       enqueueTask(async (storage) => {
         const built = buildChallenge((await readChallenges(storage)).records);
         if (!built.ok) return built;
-        await storage.setItem(getChallengeKey(built.value.id), encodeRecord(built.value));
+        await writeRecord(
+          storage,
+          getChallengeKey(built.value.id),
+          encodeRecord(built.value),
+          null,
+        );
         return built;
       }),
 
@@ -79,7 +85,7 @@ export function createChallengeRepository({ enqueueTask }: StorageQueue): Challe
         const json = encodeRecord(updated.value);
         const sizeError = findSizeError(stored.value, updated.value, json);
         if (sizeError) return createFailure(sizeError);
-        await storage.setItem(getChallengeKey(id), json);
+        await writeRecord(storage, getChallengeKey(id), json, stored.value);
         return updated;
       }),
 
