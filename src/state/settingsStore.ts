@@ -1,4 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { Result } from '@/core/result';
+import type { ReadError } from '@/data/recordReader';
 import type { SingleRecordRepository } from '@/data/singleRecordRepositories';
 import { INITIAL_SETTINGS, type Settings } from '@/domain/settings';
 import type { Services } from '@/services/services';
@@ -8,7 +10,7 @@ export interface SettingsState {
   loadStatus: 'loading' | 'ready' | 'unreadable';
   settings: Settings;
   loadSettings: () => Promise<void>;
-  /** Saves the current settings with `changes` applied. This replaces an unreadable record. */
+  /** Applies `changes` to the stored settings. This replaces an unreadable record. */
   saveSettings: (changes: Partial<Settings>) => ActionResult<Settings>;
 }
 
@@ -17,12 +19,9 @@ export function createSettingsStore(
   repository: SingleRecordRepository<Settings>,
 ): StoreApi<SettingsState> {
   return createStore<SettingsState>((set, get) => {
-    let previousSave: Promise<unknown> = Promise.resolve();
-
-    async function writeSettings(changes: Partial<Settings>): ActionResult<Settings> {
-      const result = await repository.saveRecord({ ...get().settings, ...changes });
-      if (result.ok) set({ loadStatus: 'ready', settings: result.value });
-      return result;
+    function getBaseSettings(stored: Result<Settings, ReadError>): Settings {
+      if (stored.ok) return stored.value;
+      return stored.error === 'not-found' ? INITIAL_SETTINGS : get().settings;
     }
 
     return {
@@ -40,11 +39,13 @@ export function createSettingsStore(
         set({ loadStatus: 'unreadable', settings: { ...INITIAL_SETTINGS, lockEnabled } });
       },
 
-      saveSettings: (changes) => {
-        // Each save starts from the result of the previous one, so two quick changes both persist.
-        const save = previousSave.then(() => writeSettings(changes));
-        previousSave = save;
-        return save;
+      saveSettings: async (changes) => {
+        const result = await repository.updateRecord((stored) => ({
+          ...getBaseSettings(stored),
+          ...changes,
+        }));
+        if (result.ok) set({ loadStatus: 'ready', settings: result.value });
+        return result;
       },
     };
   });
