@@ -1,8 +1,13 @@
 import * as v from 'valibot';
-import { createSuccess } from '@/core/result';
+import { createFailure, createSuccess } from '@/core/result';
 import type { Timestamp } from '@/core/time';
 import { draftBodySchema, entryBodySchema } from '@/domain/fields';
-import type { Draft, EntryContent, JournalEntry } from '@/domain/journal';
+import {
+  listUnsavedDrafts,
+  type Draft,
+  type EntryContent,
+  type JournalEntry,
+} from '@/domain/journal';
 import {
   CHALLENGE_PREFIX,
   DRAFT_PREFIX,
@@ -13,8 +18,10 @@ import {
   getDraftKey,
   getEntryKey,
 } from './keys';
+import type { KeyValueStorage } from './keyValueStorage';
 import { encodeRecord, timestampSchema, type RecordSchema } from './recordCodec';
 import { readRecord, readRecords, type ReadError, type RecordBatch } from './recordReader';
+import { writeRecord } from './recordWriter';
 import type { StorageQueue, StorageResult } from './storageQueue';
 
 const linkFields = { id: v.string(), challengeId: v.nullable(v.string()) };
@@ -48,7 +55,11 @@ export interface JournalRepository {
     now: Timestamp,
   ) => Promise<StorageResult<JournalEntry, ReadError>>;
   removeEntry: (id: string) => Promise<StorageResult<null>>;
-  removeLinkedEntries: (challengeId: string) => Promise<StorageResult<null>>;
+  /** Fails without removing anything if one of `expectedEntries` is stored but cannot be read. */
+  removeLinkedEntries: (
+    challengeId: string,
+    expectedEntries?: readonly JournalEntry[],
+  ) => Promise<StorageResult<null>>;
   writeDraft: (draft: Draft) => Promise<StorageResult<null, ReadError>>;
   removeDraft: (id: string) => Promise<StorageResult<null>>;
 }
@@ -62,6 +73,15 @@ function createLinkResolver(
     content.challengeId === null || challengeKeys.has(getChallengeKey(content.challengeId))
       ? content
       : { ...content, challengeId: null };
+}
+
+/** An interrupted save leaves a draft equal to its entry, which would outlive the entry's removal. */
+async function removeSavedDrafts(storage: KeyValueStorage, entries: JournalEntry[]): Promise<void> {
+  const draftKeys = entries.map((entry) => getDraftKey(entry.id));
+  const { records: drafts } = await readRecords(storage, draftKeys, draftSchema);
+  const unsavedDrafts = listUnsavedDrafts(drafts, entries);
+  const savedDrafts = drafts.filter((draft) => !unsavedDrafts.includes(draft));
+  await storage.removeItems(savedDrafts.map((draft) => getDraftKey(draft.id)));
 }
 
 export function createJournalRepository({ enqueueTask }: StorageQueue): JournalRepository {
@@ -95,7 +115,7 @@ export function createJournalRepository({ enqueueTask }: StorageQueue): JournalR
         const resolveLink = createLinkResolver(keys);
         const createdAt = stored?.value.createdAt ?? now;
         const entry: JournalEntry = { ...resolveLink(content), createdAt, updatedAt: now };
-        await storage.setItem(getEntryKey(entry), encodeRecord(entry));
+        await writeRecord(storage, getEntryKey(entry), encodeRecord(entry), stored?.value ?? null);
         return createSuccess(entry);
       }),
 
@@ -106,11 +126,17 @@ export function createJournalRepository({ enqueueTask }: StorageQueue): JournalR
         return createSuccess(null);
       }),
 
-    removeLinkedEntries: (challengeId) =>
+    removeLinkedEntries: (challengeId, expectedEntries = []) =>
       enqueueTask(async (storage) => {
         const entryKeys = filterKeys(await storage.getAllKeys(), ENTRY_PREFIX);
         const { records } = await readRecords(storage, entryKeys, entrySchema);
+        const readableIds = new Set(records.map((entry) => entry.id));
+        const isUnreadable = (entry: JournalEntry): boolean =>
+          !readableIds.has(entry.id) && entryKeys.includes(getEntryKey(entry));
+        if (expectedEntries.some(isUnreadable)) return createFailure('storage-failed');
+
         const linkedEntries = records.filter((entry) => entry.challengeId === challengeId);
+        await removeSavedDrafts(storage, linkedEntries);
         await storage.removeItems(linkedEntries.map(getEntryKey));
         return createSuccess(null);
       }),
@@ -119,7 +145,8 @@ export function createJournalRepository({ enqueueTask }: StorageQueue): JournalR
       enqueueTask(async (storage) => {
         const stored = await readRecord(storage, getDraftKey(draft.id), draftSchema);
         if (!stored.ok && stored.error === 'unreadable') return stored;
-        await storage.setItem(getDraftKey(draft.id), encodeRecord(draft));
+        const previousDraft = stored.ok ? stored.value : null;
+        await writeRecord(storage, getDraftKey(draft.id), encodeRecord(draft), previousDraft);
         return createSuccess(null);
       }),
 

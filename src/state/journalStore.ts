@@ -1,7 +1,13 @@
 import { createStore, type StoreApi } from 'zustand';
 import { removeById, upsertById } from '@/core/collections';
+import { createSuccess } from '@/core/result';
 import type { JournalReader, JournalRepository } from '@/data/journalRepository';
-import type { Draft, EntryContent, JournalEntry } from '@/domain/journal';
+import {
+  listUnsavedDrafts,
+  type Draft,
+  type EntryContent,
+  type JournalEntry,
+} from '@/domain/journal';
 import type { Services } from '@/services/services';
 import type { ActionResult } from './actionErrors';
 
@@ -24,8 +30,12 @@ export interface JournalState extends JournalData {
   deleteEntry: (id: string) => ActionResult<null>;
   deleteLinkedEntries: (challengeId: string) => ActionResult<null>;
   saveDraft: (content: EntryContent) => ActionResult<null>;
+  /** Leaves a stored draft that this store has neither loaded nor written: the user never saw it. */
   discardDraft: (id: string) => ActionResult<null>;
-  /** Needs no write: the repository reads a link to a deleted challenge as General. */
+  /**
+   * Makes the drafts of a deleted challenge General, and any entry saved during the deletion. It
+   * needs no write: the repository reads a link to a deleted challenge as General.
+   */
   unlinkDrafts: (challengeId: string) => void;
 }
 
@@ -41,6 +51,7 @@ export function createJournalStore(
 ): StoreApi<JournalState> {
   return createStore<JournalState>((set, get) => {
     let currentLoadId = 0;
+    const writtenDraftIds = new Set<string>();
 
     function mergeEntries(updates: JournalEntry[]): JournalEntry[] {
       const entries = upsertById(get().entries, updates);
@@ -64,6 +75,12 @@ export function createJournalStore(
         });
       }
       set({ loadStatus: 'ready' });
+    }
+
+    async function removeDraft(id: string): ActionResult<null> {
+      const result = await repository.removeDraft(id);
+      if (result.ok) set({ drafts: removeById(get().drafts, id) });
+      return result;
     }
 
     return {
@@ -95,12 +112,12 @@ export function createJournalStore(
         if (!result.ok) return result;
         set({ entries: mergeEntries([result.value]) });
         // If this removal fails, the draft equals its entry and listUnsavedDrafts omits it.
-        await get().discardDraft(content.id);
+        await removeDraft(content.id);
         return result;
       },
 
       deleteEntry: async (id) => {
-        const draftResult = await get().discardDraft(id);
+        const draftResult = await removeDraft(id);
         if (!draftResult.ok) return draftResult;
         const result = await repository.removeEntry(id);
         if (result.ok) set({ entries: removeById(get().entries, id) });
@@ -108,9 +125,14 @@ export function createJournalStore(
       },
 
       deleteLinkedEntries: async (challengeId) => {
-        const result = await repository.removeLinkedEntries(challengeId);
+        const isLinked = (entry: JournalEntry): boolean => entry.challengeId === challengeId;
+        const shownEntries = get().entries.filter(isLinked);
+        const result = await repository.removeLinkedEntries(challengeId, shownEntries);
         if (result.ok) {
-          set({ entries: get().entries.filter((entry) => entry.challengeId !== challengeId) });
+          set(({ entries, drafts }) => ({
+            entries: entries.filter((entry) => !isLinked(entry)),
+            drafts: listUnsavedDrafts(drafts, entries.filter(isLinked)),
+          }));
         } else {
           // The removal is not atomic, so some of the entries may be gone.
           get().unloadJournal();
@@ -121,22 +143,21 @@ export function createJournalStore(
 
       saveDraft: async (content) => {
         const draft: Draft = { ...content, updatedAt: clock.getNow() };
+        writtenDraftIds.add(draft.id);
         const result = await repository.writeDraft(draft);
         if (result.ok) set({ drafts: upsertById(get().drafts, [draft]) });
         return result;
       },
 
       discardDraft: async (id) => {
-        const result = await repository.removeDraft(id);
-        if (result.ok) set({ drafts: removeById(get().drafts, id) });
-        return result;
+        const isKnown = writtenDraftIds.has(id) || get().drafts.some((draft) => draft.id === id);
+        return isKnown ? removeDraft(id) : createSuccess(null);
       },
 
       unlinkDrafts: (challengeId) => {
-        const drafts = get().drafts.map((draft) =>
-          draft.challengeId === challengeId ? { ...draft, challengeId: null } : draft,
-        );
-        set({ drafts });
+        const removeLink = <Content extends EntryContent>(content: Content): Content =>
+          content.challengeId === challengeId ? { ...content, challengeId: null } : content;
+        set({ drafts: get().drafts.map(removeLink), entries: get().entries.map(removeLink) });
       },
     };
   });
