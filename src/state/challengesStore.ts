@@ -39,8 +39,11 @@ export interface ChallengesState {
   removeChallenge: (id: string) => ActionResult<null>;
 }
 
+/** Two challenges share a sequence if one was unreadable when the other was created. */
 function sortBySequence(challenges: Challenge[]): Challenge[] {
-  return challenges.sort((first, second) => first.sequence - second.sequence);
+  return challenges.sort(
+    (first, second) => first.sequence - second.sequence || first.createdAt - second.createdAt,
+  );
 }
 
 export function createChallengesStore(
@@ -55,9 +58,7 @@ export function createChallengesStore(
       set({ challenges: sortBySequence(upsertById(get().challenges, [challenge])) });
     }
 
-    async function applyChange(id: string, change: ChallengeChange): ActionResult<Challenge> {
-      const now = clock.getNow();
-      const result = await repository.updateChallenge(id, (stored) => change(stored, now));
+    async function publishResult(result: Result<Challenge, ActionError>): ActionResult<Challenge> {
       if (result.ok) {
         publishChallenge(result.value);
       } else if (result.error !== 'storage-failed') {
@@ -65,6 +66,11 @@ export function createChallengesStore(
         await get().loadChallenges();
       }
       return result;
+    }
+
+    async function applyChange(id: string, change: ChallengeChange): ActionResult<Challenge> {
+      const now = clock.getNow();
+      return publishResult(await repository.updateChallenge(id, (stored) => change(stored, now)));
     }
 
     return {
@@ -109,8 +115,7 @@ export function createChallengesStore(
             startChallenge(terms, { ...ids, sequence, startedAt: start.value }, now),
           );
         });
-        if (result.ok) publishChallenge(result.value);
-        return result;
+        return publishResult(result);
       },
 
       editChallenge: (id, edit) =>

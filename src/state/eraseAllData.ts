@@ -8,6 +8,10 @@ export async function eraseAllData(stores: Stores): ActionResult<null> {
   stores.sky.getState().resetSky();
   const result = await stores.eraseStorage();
 
+  // The second reset discards a refresh that started during the erase.
+  stores.sky.getState().resetSky();
+  // Erased challenges must not stay in memory if the reload fails.
+  if (result.ok) stores.challenges.setState({ challenges: [], unreadableCount: 0 });
   stores.journal.getState().unloadJournal();
   stores.lock.getState().dismissPasscodeNotice();
   await stores.challenges.getState().loadChallenges();
