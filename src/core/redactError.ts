@@ -1,7 +1,7 @@
 const STANDARD_ERROR_NAMES = ['TypeError', 'RangeError', 'SyntaxError', 'ReferenceError'];
 
 /** The bundle's file name, line and column at the end of a V8, Hermes or JavaScriptCore frame. */
-const FRAME_LOCATION_PATTERN = /([\w.-]+\.(?:js|jsbundle|bundle|hbc))\S*?(:\d+:\d+)\)?$/;
+const FRAME_LOCATION_PATTERN = /([\w.-]+\.(?:jsbundle|bundle|js|hbc))\S*?(:\d+:\d+)\)?$/;
 
 function extractFrameLocations(error: Error): string[] {
   // The stack starts with the message, whose own lines can look like frames.
