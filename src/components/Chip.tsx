@@ -45,7 +45,7 @@ const useThemedStyles = createThemedStyles((palette) => ({
     paddingVertical: SPACE.tiny,
     ...getOutlinedSurface(palette, MIN_TARGET_SIZE / 2),
   },
-  stretched: { flexGrow: 1, paddingHorizontal: SPACE.small },
+  stretched: { flexGrow: 1, maxWidth: '40%', paddingHorizontal: SPACE.small },
   selected: { backgroundColor: palette.brand, borderColor: palette.brand },
   label: { textAlign: 'center' },
 }));

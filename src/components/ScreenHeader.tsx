@@ -20,13 +20,17 @@ export function ScreenHeader({
   actions,
 }: ScreenHeaderProps): ReactElement {
   return (
-    <View style={[hasBackButton ? layout.row : layout.splitRow, styles.header]}>
+    <View style={[hasBackButton ? styles.rowWithBackButton : layout.splitRow, styles.header]}>
       {hasBackButton && <IconButton label="Back" icon="chevron-back" onPress={navigateBack} />}
-      <View style={hasBackButton ? layout.fill : layout.shrink}>
+      <View style={hasBackButton ? styles.titlesBesideBackButton : layout.shrink}>
         <Typography role="heading" aria-level={1} variant={hasBackButton ? 'heading' : 'title'}>
           {title}
         </Typography>
-        {subtitle !== undefined && <Typography variant="small">{subtitle}</Typography>}
+        {subtitle !== undefined && (
+          <Typography variant="small" numberOfLines={2}>
+            {subtitle}
+          </Typography>
+        )}
       </View>
       {actions && <View style={styles.actions}>{actions}</View>}
     </View>
@@ -40,5 +44,7 @@ const styles = StyleSheet.create({
     padding: SPACE.large,
     paddingBottom: SPACE.small,
   },
+  rowWithBackButton: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.medium },
+  titlesBesideBackButton: { flex: 1, alignSelf: 'center' },
   actions: { flexDirection: 'row', gap: SPACE.small },
 });

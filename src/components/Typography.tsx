@@ -4,6 +4,9 @@ import { FONT_FAMILIES } from './fonts';
 import type { ColorRole } from './theme';
 import { usePalette } from './themeContext';
 
+/** Variants that are already large follow the system's text size only part of the way. */
+const MAX_FONT_SCALES: Record<string, number> = { display: 1.3, title: 1.4 };
+
 export interface TypographyProps extends TextProps {
   variant?: keyof typeof variants;
   color?: ColorRole;
@@ -16,7 +19,13 @@ export function Typography({
   ...textProps
 }: TypographyProps): ReactElement {
   const palette = usePalette();
-  return <Text {...textProps} style={[variants[variant], { color: palette[color] }, style]} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      {...textProps}
+      style={[variants[variant], { color: palette[color] }, style]}
+    />
+  );
 }
 
 const variants = StyleSheet.create({

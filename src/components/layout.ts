@@ -6,7 +6,8 @@ export const layout = StyleSheet.create({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
-  shrink: { flexShrink: 1 },
+  // Without minWidth, a browser does not break a word that is wider than its row.
+  shrink: { flexShrink: 1, minWidth: 0 },
   centerText: { textAlign: 'center' },
   stack: { gap: SPACE.medium },
   tightStack: { gap: SPACE.small },

@@ -1,6 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
+import { useBrowserBackGuard } from '@/hooks/useBrowserBackGuard';
+import { navigateBack } from '../navigateBack';
 import { ConfirmSheet } from './ConfirmSheet';
 import { useSheet } from './sheetContext';
 
@@ -13,6 +15,7 @@ export function useDiscardGuard(hasUnsavedInput: boolean, title: string): () => 
   const { openSheet } = useSheet();
   const isDisabledRef = useRef(false);
 
+  useBrowserBackGuard(hasUnsavedInput, navigateBack);
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (isDisabledRef.current) {
       navigation.dispatch(data.action);

@@ -68,6 +68,13 @@ const useThemedStyles = createThemedStyles((palette) => ({
     ...getOutlinedSurface(palette, CORNER.hero),
     boxShadow: `0 4px 14px ${palette.shadow}`,
   },
-  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: CORNER.card },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '18%',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: CORNER.card,
+  },
   selectedTab: { backgroundColor: palette.brandTint },
 }));

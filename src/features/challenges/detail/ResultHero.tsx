@@ -27,7 +27,7 @@ export function ResultHero({ challenge, endedAt }: ResultHeroProps): ReactElemen
   return (
     <HeroCard>
       <View>
-        <Typography variant="title" color="onHero">
+        <Typography variant="heading" color="onHero">
           {OUTCOME_TAGS[getLatestAttempt(challenge).outcome].label}
         </Typography>
         <Typography color="onHero">{describeResult({ challenge, endedAt })}</Typography>
