@@ -42,6 +42,10 @@ async function startFetch({ services, stores }) {
   };
 }
 
+// A test that fails with Sky open would leave its refresh interval running, and Jest would not exit.
+beforeAll(() => jest.useFakeTimers({ advanceTimers: true }));
+afterAll(() => jest.useRealTimers());
+
 it.each(Object.keys(ACTIONS))('leaves nothing when "%s" is in flight', (actionName) =>
   forEachOperation(actionName, async ({ services, stores, runAction, operationIndex }) => {
     const { resumeAction } = await runUntilPause(services.storage, runAction, operationIndex);
