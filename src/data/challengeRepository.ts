@@ -13,7 +13,7 @@ import type { StorageQueue, StorageResult } from './storageQueue';
 const MAX_BYTES_FOR_NEW_TEXT = 1_500_000;
 const MAX_BYTES_FOR_NEW_ATTEMPT = 1_900_000;
 
-export type SizeError = 'text-limit-reached' | 'attempt-limit-reached';
+type SizeError = 'text-limit-reached' | 'attempt-limit-reached';
 
 export interface ChallengeRepository {
   loadChallenges: () => Promise<StorageResult<RecordBatch<Challenge>>>;

@@ -19,7 +19,7 @@ export interface Attempt {
   reason: string | null;
 }
 
-export interface RuleChange {
+interface RuleChange {
   attemptNumber: number;
   changedAt: Timestamp;
   previousRule: string;

@@ -10,7 +10,7 @@ import {
 } from './challenge';
 import { getCompletionTime, getLongestStreak, getStreakDays } from './streak';
 
-export type LifecycleError = 'already-completed' | 'already-abandoned' | 'attempt-already-ended';
+type LifecycleError = 'already-completed' | 'already-abandoned' | 'attempt-already-ended';
 export type LifecycleResult = Result<Challenge, LifecycleError>;
 
 interface StartParameters {

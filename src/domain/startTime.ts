@@ -23,7 +23,7 @@ export const START_ERROR_MESSAGES = {
   'start-too-early': `The start can be at most ${MAX_BACKDATE_DAYS} days ago. Choose a later time.`,
 };
 
-export type StartError = keyof typeof START_ERROR_MESSAGES;
+type StartError = keyof typeof START_ERROR_MESSAGES;
 type StartResult = Result<Timestamp, StartError>;
 
 function checkStartRange(startedAt: Timestamp, now: Timestamp): StartResult {
