@@ -1,6 +1,8 @@
+import { loadAsync as loadFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType, ReactElement } from 'react';
+import { FONT_SOURCES } from './components/fonts';
 import type { Services } from './services/services';
 import { startApp } from './state/startApp';
 import { AppRuntimeContext } from './state/storeHooks';
@@ -12,6 +14,8 @@ const routes = require.context('./app', true, /\.tsx$/);
 export function createApp(services: Services): { App: ComponentType; stores: Stores } {
   const runtime = { services, stores: createStores(services) };
   void preventAutoHideAsync();
+  // StartupGate waits for this load, and handles its failure.
+  loadFonts(FONT_SOURCES).catch(() => undefined);
   void startApp(runtime.stores);
 
   function App(): ReactElement {

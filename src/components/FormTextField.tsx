@@ -8,12 +8,15 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Called after the form has the new value. */
+  onValueChanged?: () => void;
 }
 
 /** A TextField bound to a form. A field that is still empty and unedited shows no error. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onValueChanged,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -22,7 +25,10 @@ export function FormTextField<Values extends FieldValues, Output>({
     <TextField
       {...textFieldProps}
       value={field.value}
-      onChangeText={field.onChange}
+      onChangeText={(text) => {
+        field.onChange(text);
+        onValueChanged?.();
+      }}
       errorMessage={isErrorVisible ? fieldState.error?.message : undefined}
     />
   );

@@ -7,11 +7,16 @@ import { SPACE } from './theme';
 /** Enough rows to fill a phone screen. */
 const ROWS_PER_BATCH = 7;
 /** Screen heights of rows that stay mounted. */
-const WINDOW_SIZE = 5;
+const DEFAULT_WINDOW_SIZE = 5;
 
 type ListProps<Item> = Pick<
   FlatListProps<Item>,
-  'data' | 'renderItem' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent'
+  | 'data'
+  | 'renderItem'
+  | 'windowSize'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
 >;
 
 interface ListScreenProps<Item> extends ListProps<Item> {
@@ -32,10 +37,10 @@ export function ListScreen<Item extends { id: string }>({
     <Screen pageTitle={header.title}>
       <ScreenHeader {...header} />
       <FlatList
+        windowSize={DEFAULT_WINDOW_SIZE}
         {...listProps}
         initialNumToRender={ROWS_PER_BATCH}
         maxToRenderPerBatch={ROWS_PER_BATCH}
-        windowSize={WINDOW_SIZE}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponentStyle={styles.listHeader}

@@ -4,8 +4,11 @@ import { FONT_FAMILIES } from './fonts';
 import type { ColorRole } from './theme';
 import { usePalette } from './themeContext';
 
+export const TIMER_FONT_SIZE = 22;
+
 /** Variants that are already large follow the system's text size only part of the way. */
-const MAX_FONT_SCALES: Record<string, number> = { display: 1.3, title: 1.4 };
+export const MAX_DISPLAY_SCALE = 1.3;
+const MAX_FONT_SCALES: Record<string, number> = { display: MAX_DISPLAY_SCALE, title: 1.4 };
 
 export interface TypographyProps extends TextProps {
   variant?: keyof typeof variants;
@@ -31,7 +34,7 @@ export function Typography({
 const variants = StyleSheet.create({
   display: { fontFamily: FONT_FAMILIES.light, fontSize: 46, lineHeight: 54 },
   title: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 28, lineHeight: 36 },
-  timer: { fontFamily: FONT_FAMILIES.light, fontSize: 22, lineHeight: 28 },
+  timer: { fontFamily: FONT_FAMILIES.light, fontSize: TIMER_FONT_SIZE, lineHeight: 28 },
   heading: { fontFamily: FONT_FAMILIES.extraBold, fontSize: 20, lineHeight: 26 },
   cardTitle: { fontFamily: FONT_FAMILIES.semiBold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 16, lineHeight: 22 },

@@ -20,6 +20,12 @@ function applyFormat(formatName: keyof typeof FORMAT_OPTIONS, timestamp: Timesta
   return formatter.format(timestamp);
 }
 
+/** The first formatter loads the locale's data, which takes longer than a frame. */
+export function preloadDateFormats(): void {
+  applyFormat('weekday', 0);
+  applyFormat('time', 0);
+}
+
 function isSameYear(first: Timestamp, second: Timestamp): boolean {
   return dayjs(first).year() === dayjs(second).year();
 }

@@ -8,7 +8,10 @@ export function useJournalLoad(): JournalState['loadStatus'] {
   const loadJournal = useJournal((state) => state.loadJournal);
 
   useEffect(() => {
-    if (loadStatus === 'idle') void loadJournal();
+    if (loadStatus !== 'idle') return;
+    // The timeout lets the screen paint first.
+    const timeoutId = setTimeout(loadJournal, 0);
+    return () => clearTimeout(timeoutId);
   }, [loadStatus, loadJournal]);
 
   return loadStatus;

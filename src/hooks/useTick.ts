@@ -1,11 +1,41 @@
-import { useIsFocused } from 'expo-router';
-import { useSyncExternalStore } from 'react';
+import {
+  NavigationContext,
+  type NavigationProp,
+  type ParamListBase,
+} from 'expo-router/react-navigation';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { getStartOfDay } from '@/core/dateFormat';
 import { MINUTE_MS, truncateToUnit, type Timestamp } from '@/core/time';
 import { useAppRuntime } from '@/state/storeHooks';
 
-function skipSubscription(): () => void {
-  return () => undefined;
+type Subscribe = (listener: () => void) => () => void;
+
+/** Follows focus through events, because useIsFocused would render every timer on each navigation. */
+function subscribeWhileFocused(
+  navigation: NavigationProp<ParamListBase>,
+  subscribe: Subscribe,
+  listener: () => void,
+): () => void {
+  let unsubscribe: (() => void) | null = null;
+
+  function resumeSubscription(): void {
+    unsubscribe ??= subscribe(listener);
+    listener();
+  }
+
+  function pauseSubscription(): void {
+    unsubscribe?.();
+    unsubscribe = null;
+  }
+
+  if (navigation.isFocused()) resumeSubscription();
+  const removeFocusListener = navigation.addListener('focus', resumeSubscription);
+  const removeBlurListener = navigation.addListener('blur', pauseSubscription);
+  return () => {
+    pauseSubscription();
+    removeFocusListener();
+    removeBlurListener();
+  };
 }
 
 /**
@@ -16,7 +46,13 @@ export function useTick<Value extends string | number | boolean | null>(
   selectValue: (now: Timestamp) => Value,
 ): Value {
   const { ticker } = useAppRuntime().stores;
-  const subscribe = useIsFocused() ? ticker.getState().subscribeToTicks : skipSubscription;
+  const navigation = useContext(NavigationContext);
+  if (!navigation) throw new Error('useTick was called outside a route');
+
+  const subscribe = useCallback<Subscribe>(
+    (listener) => subscribeWhileFocused(navigation, ticker.getState().subscribeToTicks, listener),
+    [navigation, ticker],
+  );
   return useSyncExternalStore(subscribe, () => selectValue(ticker.getState().now));
 }
 

@@ -11,7 +11,9 @@ import {
 import type { Services } from '@/services/services';
 import type { ActionResult } from './actionErrors';
 
-const ENTRY_BATCH_SIZE = 250;
+/** The first batch fills a screen. Later ones are as large as they can be without delaying input. */
+const FIRST_BATCH_SIZE = 20;
+const BATCH_SIZE = 250;
 
 interface JournalData {
   /** While 'loading', `entries` holds the newest entries read so far. */
@@ -61,9 +63,12 @@ export function createJournalStore(
     }
 
     async function loadEntries(reader: JournalReader, loadId: number): Promise<void> {
-      for (let offset = 0; offset < reader.entryCount; offset += ENTRY_BATCH_SIZE) {
+      let offset = 0;
+      while (offset < reader.entryCount) {
         if (offset > 0) await yieldToEventLoop();
-        const batch = await reader.readEntries(offset, ENTRY_BATCH_SIZE);
+        const batchSize = offset === 0 ? FIRST_BATCH_SIZE : BATCH_SIZE;
+        const batch = await reader.readEntries(offset, batchSize);
+        offset += batchSize;
         if (loadId !== currentLoadId) return;
         if (!batch.ok) {
           set({ loadStatus: 'failed' });

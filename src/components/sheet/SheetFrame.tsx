@@ -4,6 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import {
+  memo,
   useEffect,
   useEffectEvent,
   useRef,
@@ -29,6 +30,8 @@ const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 // BottomSheetTextInput throws on blur in a browser.
 const SHEET_INPUT = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
 interface SheetFrameProps {
   isOpen: boolean;
   onClosed: () => void;
@@ -43,6 +46,17 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 function SheetHandle(): ReactElement {
   return <View style={useThemedStyles().handle} />;
 }
+
+/** A closed, hidden sheet. Mounting it runs the libraries' one-time set-up ahead of the first tap. */
+export const SheetPreloader = memo(function SheetPreloader(): ReactElement {
+  return (
+    <GestureHandlerRootView style={useThemedStyles().hidden}>
+      <BottomSheet index={-1}>
+        <BottomSheetScrollView>{null}</BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+});
 
 export function SheetFrame({ isOpen, onClosed, children }: SheetFrameProps): ReactElement {
   const styles = useThemedStyles();
@@ -74,11 +88,10 @@ export function SheetFrame({ isOpen, onClosed, children }: SheetFrameProps): Rea
 
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropFade]} />
-      <Pressable
+      <AnimatedPressable
         aria-hidden
         tabIndex={-1}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, styles.backdrop, backdropFade]}
         onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : closeSheet())}
       />
       <View style={[layout.column, styles.passThrough]}>
@@ -119,6 +132,7 @@ export function SheetFrame({ isOpen, onClosed, children }: SheetFrameProps): Rea
 }
 
 const useThemedStyles = createThemedStyles((palette) => ({
+  hidden: { display: 'none' },
   backdrop: { backgroundColor: palette.backdrop },
   passThrough: { pointerEvents: 'box-none' },
   background: {

@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement
 import { Keyboard } from 'react-native';
 import { InertView } from '../InertView';
 import { SheetContext, type SheetControls } from './sheetContext';
-import { SheetFrame } from './SheetFrame';
+import { useSheetFrameModule } from './useSheetFrameModule';
 
 interface SheetState {
   /** Increases with each opening, so that no state carries over from the previous sheet. */
@@ -17,6 +17,7 @@ interface SheetState {
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
   const [sheet, setSheet] = useState<SheetState>({ key: 0, content: null, isOpen: false });
   const pathname = usePathname();
+  const frameModule = useSheetFrameModule(sheet.isOpen);
 
   const controls = useMemo<SheetControls>(
     () => ({
@@ -38,17 +39,18 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
 
   return (
     <SheetContext value={controls}>
-      <InertView role="main" isInert={sheet.isOpen}>
+      <InertView role="main" isInert={sheet.isOpen && frameModule !== null}>
         {children}
       </InertView>
-      {sheet.content && (
-        <SheetFrame
+      {sheet.key === 0 && frameModule && <frameModule.SheetPreloader />}
+      {sheet.content && frameModule && (
+        <frameModule.SheetFrame
           key={sheet.key}
           isOpen={sheet.isOpen}
           onClosed={() => setSheet((current) => ({ ...current, content: null, isOpen: false }))}
         >
           {sheet.content}
-        </SheetFrame>
+        </frameModule.SheetFrame>
       )}
     </SheetContext>
   );

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as v from 'valibot';
 import { Button } from '@/components/Button';
@@ -16,7 +16,7 @@ import { SPACE } from '@/components/theme';
 import { formatDateTime } from '@/core/dateFormat';
 import { getExcerpt } from '@/core/text';
 import { entryBodySchema, TEXT_LIMITS } from '@/domain/fields';
-import type { JournalEntry } from '@/domain/journal';
+import type { EntryContent, JournalEntry } from '@/domain/journal';
 import { useToday } from '@/hooks/useTick';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { getFailureMessage, type ActionResult } from '@/state/actionErrors';
@@ -39,15 +39,22 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
   const discardDraft = useJournal((state) => state.discardDraft);
   const [saveFailure, setSaveFailure] = useState<string | null>(null);
 
-  const { control, formState, handleSubmit } = useValidatedForm(entryFormSchema, {
+  const { control, formState, getValues, handleSubmit } = useValidatedForm(entryFormSchema, {
     body: initialContent.body,
     link: initialContent.challengeId ?? GENERAL_FILTER,
   });
-  const body = useWatch({ control, name: 'body' });
   const link = useController({ control, name: 'link' }).field;
-  const challengeId = getFilterChallengeId(link.value);
-  const { hasChanges, draftProblem } = useDraftSync({ id, challengeId, body }, savedEntry);
+  const { draftStatus, draftProblem, syncDraft } = useDraftSync({ initialContent, savedEntry });
   const disableDiscardGuard = useDiscardGuard(draftProblem !== null, 'Discard this text?');
+
+  function getContent(values = getValues()): EntryContent {
+    return { id, challengeId: getFilterChallengeId(values.link), body: values.body };
+  }
+
+  function handleLinkChange(value: string): void {
+    link.onChange(value);
+    void syncDraft(getContent());
+  }
 
   /** Leaves the editor if `action` succeeds. Otherwise returns the message to show. */
   async function leaveAfter(action: ActionResult<unknown>): Promise<string | null> {
@@ -60,7 +67,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
   }
 
   const handleSave = handleSubmit(async (values) => {
-    setSaveFailure(await leaveAfter(saveEntry({ id, challengeId, body: values.body })));
+    setSaveFailure(await leaveAfter(saveEntry(getContent(values))));
   });
 
   function confirmDiscard(): void {
@@ -70,7 +77,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
         consequence={
           savedEntry
             ? 'The entry stays as it was last saved.'
-            : `“${getExcerpt(body, MAX_QUOTE_LENGTH)}” is not kept.`
+            : `“${getExcerpt(getValues('body'), MAX_QUOTE_LENGTH)}” is not kept.`
         }
         confirmLabel="Discard"
         onConfirm={() => leaveAfter(discardDraft(id))}
@@ -108,24 +115,25 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
       <Notice message={saveFailure} />
       <Notice message={draftProblem} tone="caution" />
       <Section label="Linked to">
-        <ChallengeChips label="Linked to" selectedValue={link.value} onSelect={link.onChange} />
+        <ChallengeChips label="Linked to" selectedValue={link.value} onSelect={handleLinkChange} />
       </Section>
       <FormTextField
         control={control}
         name="body"
         label="Entry"
+        onValueChanged={() => syncDraft(getContent())}
         multiline
         autoFocus={initialContent.body === ''}
         placeholder="Write something to save."
         characterLimit={TEXT_LIMITS.entry}
         hint={
-          hasChanges && !draftProblem ? 'Kept as a draft until you save or discard it.' : undefined
+          draftStatus === 'stored' ? 'Kept as a draft until you save or discard it.' : undefined
         }
         sectionStyle={layout.grow}
         style={styles.body}
       />
       <View style={layout.wrappingRow}>
-        {hasChanges && (
+        {draftStatus !== 'unchanged' && (
           <Button label="Discard draft" kind="plain" onPress={confirmDiscard} style={layout.grow} />
         )}
         {savedEntry && (

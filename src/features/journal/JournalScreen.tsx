@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useChallenges } from '@/state/storeHooks';
 import { ALL_FILTER, GENERAL_FILTER, type JournalFilter } from './journalFilter';
 import { JournalList } from './JournalList';
 
-export function JournalScreen(): ReactElement {
+export const JournalScreen = memo(function JournalScreen(): ReactElement {
   const [filter, setFilter] = useState<JournalFilter>(ALL_FILTER);
   // The tab stays mounted, so the challenge that it filters by can be deleted elsewhere.
   const isFilterValid = useChallenges(
@@ -17,4 +17,4 @@ export function JournalScreen(): ReactElement {
       onFilterChange={setFilter}
     />
   );
-}
+});

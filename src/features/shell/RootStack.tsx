@@ -3,6 +3,8 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/components/layout';
 import { SheetHost } from '@/components/sheet/SheetHost';
+import { preloadDateFormats } from '@/core/dateFormat';
+import { usePreload } from '@/hooks/usePreload';
 import { useAppRuntime, useChallenges } from '@/state/storeHooks';
 import { watchCompletions } from '@/state/watchCompletions';
 
@@ -11,6 +13,7 @@ export function RootStack(): ReactElement {
   const { services, stores } = useAppRuntime();
   const completeDueChallenges = useChallenges((state) => state.completeDueChallenges);
 
+  usePreload(preloadDateFormats);
   useEffect(() => watchCompletions(services, stores), [services, stores]);
 
   return (

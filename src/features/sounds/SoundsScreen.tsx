@@ -1,14 +1,15 @@
-import { useEffect, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { SleepTimerChips } from '@/components/SleepTimerChips';
 import { ToggleRow } from '@/components/ToggleRow';
+import { usePreload } from '@/hooks/usePreload';
 import { useSettings, useSounds } from '@/state/storeHooks';
 import { PlayerCard } from './PlayerCard';
 import { SoundTiles } from './SoundTiles';
 import { VolumeSlider } from './VolumeSlider';
 
-export function SoundsScreen(): ReactElement {
+export const SoundsScreen = memo(function SoundsScreen(): ReactElement {
   const defaultSleepMinutes = useSettings((state) => state.settings.defaultSleepMin);
   const sleepMinutes = useSounds((state) => state.sleepMinutes);
   const setSleepMinutes = useSounds((state) => state.setSleepMinutes);
@@ -17,9 +18,7 @@ export function SoundsScreen(): ReactElement {
   const hasPlaybackFailed = useSounds((state) => state.hasPlaybackFailed);
   const preloadSounds = useSounds((state) => state.preloadSounds);
 
-  useEffect(() => {
-    preloadSounds();
-  }, [preloadSounds]);
+  usePreload(preloadSounds);
 
   return (
     <ScrollScreen header={{ title: 'Sounds' }}>
@@ -42,4 +41,4 @@ export function SoundsScreen(): ReactElement {
       />
     </ScrollScreen>
   );
-}
+});

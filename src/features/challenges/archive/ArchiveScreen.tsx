@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import type { ListRenderItemInfo } from 'react-native';
 import { ListScreen } from '@/components/ListScreen';
 import { Typography } from '@/components/Typography';
@@ -28,7 +28,9 @@ function buildRows(challenge: Challenge, challenges: Challenge[]): ArchiveRow[] 
   return [...attemptRows, { kind: 'heading', id: 'past-heading' }, ...pastRows];
 }
 
-function ChallengeArchive({ challenge }: ChallengeProps): ReactElement {
+const ChallengeArchive = memo(function ChallengeArchive({
+  challenge,
+}: ChallengeProps): ReactElement {
   const today = useToday();
   const notes = useChallengeNotes(challenge);
   const challenges = useChallenges((state) => state.challenges);
@@ -66,7 +68,7 @@ function ChallengeArchive({ challenge }: ChallengeProps): ReactElement {
       ListHeaderComponent={<ArchiveStatistics challenge={challenge} />}
     />
   );
-}
+});
 
 export function ArchiveScreen(): ReactElement {
   return <ChallengeLoader component={ChallengeArchive} />;

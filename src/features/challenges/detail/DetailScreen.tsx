@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -33,7 +33,7 @@ function StreakStatistics({ challenge }: ChallengeProps): ReactElement {
   );
 }
 
-function ChallengeDetail({ challenge }: ChallengeProps): ReactElement {
+const ChallengeDetail = memo(function ChallengeDetail({ challenge }: ChallengeProps): ReactElement {
   const notes = useChallengeNotes(challenge);
   const notePositions = notes?.positionsByAttempt.get(getLatestAttempt(challenge).number) ?? [];
   const noteDays = [...new Set(notePositions.map((position) => position.dayNumber))];
@@ -67,7 +67,7 @@ function ChallengeDetail({ challenge }: ChallengeProps): ReactElement {
       <DetailActions challenge={challenge} noteCount={notes?.totalCount} />
     </ScrollScreen>
   );
-}
+});
 
 export function DetailScreen(): ReactElement {
   return <ChallengeLoader component={ChallengeDetail} />;

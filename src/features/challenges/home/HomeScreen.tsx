@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View, type ListRenderItemInfo } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -14,6 +14,9 @@ import { useChallenges, useSettings } from '@/state/storeHooks';
 import { ChallengeCard } from './ChallengeCard';
 import { CompletionNotice } from './CompletionNotice';
 import { HomeFooter } from './HomeFooter';
+
+/** Every mounted card ticks, so only one screen of them is kept on each side of the visible ones. */
+const WINDOW_SIZE = 3;
 
 function openNewChallenge(): void {
   router.navigate('/challenge/new');
@@ -46,7 +49,7 @@ const EMPTY_STATE = (
   />
 );
 
-export function HomeScreen(): ReactElement {
+export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const challenges = useChallenges((state) => state.challenges);
   const hasLoadFailed = useChallenges((state) => state.loadStatus === 'failed');
   const unreadableCount = useChallenges((state) => state.unreadableCount);
@@ -104,9 +107,10 @@ export function HomeScreen(): ReactElement {
       header={HEADER}
       data={activeChallenges}
       renderItem={renderCard}
+      windowSize={WINDOW_SIZE}
       ListHeaderComponent={hasNotices ? notices : null}
       ListEmptyComponent={isEmpty ? EMPTY_STATE : null}
       ListFooterComponent={<HomeFooter challenges={challenges} hasStarterIdeas={isEmpty} />}
     />
   );
-}
+});
