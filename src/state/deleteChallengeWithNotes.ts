@@ -10,6 +10,6 @@ export async function deleteChallengeWithNotes(
   if (!notesResult.ok) return notesResult;
 
   const result = await challenges.getState().removeChallenge(challengeId);
-  if (result.ok) journal.getState().unlinkDrafts(challengeId);
+  if (result.ok) journal.getState().unlinkChallenge(challengeId);
   return result;
 }

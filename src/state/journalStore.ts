@@ -38,7 +38,7 @@ export interface JournalState extends JournalData {
    * Makes the drafts of a deleted challenge General, and any entry saved during the deletion. It
    * needs no write: the repository reads a link to a deleted challenge as General.
    */
-  unlinkDrafts: (challengeId: string) => void;
+  unlinkChallenge: (challengeId: string) => void;
 }
 
 const UNLOADED: JournalData = { loadStatus: 'idle', entries: [], drafts: [], unreadableCount: 0 };
@@ -159,7 +159,7 @@ export function createJournalStore(
         return isKnown ? removeDraft(id) : createSuccess(null);
       },
 
-      unlinkDrafts: (challengeId) => {
+      unlinkChallenge: (challengeId) => {
         const removeLink = <Content extends EntryContent>(content: Content): Content =>
           content.challengeId === challengeId ? { ...content, challengeId: null } : content;
         set({ drafts: get().drafts.map(removeLink), entries: get().entries.map(removeLink) });
