@@ -57,6 +57,7 @@ export function createExpoConfig(repositoryRoot: string): ExpoConfig {
         { faceIDPermission: 'Stillvow uses Face ID for Lock on open.' },
       ],
       `${repositoryRoot}/plugins/withStorageCap.js`,
+      `${repositoryRoot}/plugins/withLeftToRightLayout.js`,
     ],
   };
 }

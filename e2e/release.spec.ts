@@ -26,7 +26,7 @@ test.describe('the resolved native config', () => {
   let ios;
 
   test.beforeAll(() => {
-    const output = execSync('npm run --silent expo -- config --type introspect --json', {
+    const output = execSync('npm run --silent expo:offline -- config --type introspect --json', {
       encoding: 'utf8',
     });
     ({ android, ios } = JSON.parse(output)._internal.modResults);
@@ -41,6 +41,10 @@ test.describe('the resolved native config', () => {
 
   test('has cloud backup off', () => {
     expect(android.manifest.manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  test('does not mirror the layout on Android', () => {
+    expect(android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
   });
 
   test('has background audio on', () => {

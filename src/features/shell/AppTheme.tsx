@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -45,6 +46,7 @@ export function AppTheme({ children }: PropsWithChildren): ReactElement | null {
       <ChoiceHapticContext value={haptics.playLightHaptic}>
         <ThemeProvider value={navigationTheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <NavigationBar style="auto" />
           <View style={[layout.fill, { backgroundColor }]}>{children}</View>
         </ThemeProvider>
       </ChoiceHapticContext>
