@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { SECOND_MS } from '@/core/time';
 
 export function getButton(name) {
@@ -26,6 +27,10 @@ export async function pressControl(role, name) {
 
 export async function pressButton(name) {
   await pressControl('button', name);
+}
+
+export async function openTab(name) {
+  await pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 export async function chooseRadio(name) {

@@ -1,11 +1,14 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type AccessibilityProps,
+  type GestureResponderEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { DoubleTapGuardContext } from './DoubleTapGuard';
 import { getKeyboardProps } from './keyboardProps';
 import { MIN_TARGET_SIZE } from './theme';
 
@@ -29,10 +32,14 @@ export function Touchable({
   ...pressableProps
 }: TouchableProps): ReactElement {
   const playChoiceHaptic = useContext(ChoiceHapticContext);
+  const guardTapPosition = useContext(DoubleTapGuardContext);
   const isChoice = role !== 'button';
 
-  function handlePress(): void {
+  function handlePress(event?: GestureResponderEvent): void {
+    // A key press or a screen reader's activation has no position.
+    const { pageX, pageY } = event?.nativeEvent ?? {};
     if (isChoice) playChoiceHaptic();
+    else if (pageX && pageY) guardTapPosition({ pageX, pageY });
     onPress();
   }
 
@@ -41,7 +48,8 @@ export function Touchable({
       {...pressableProps}
       // React Native Web handles the space bar for buttons only.
       {...(isChoice && !isDisabled && getKeyboardProps({ ' ': handlePress }))}
-      role={role}
+      // VoiceOver has no tab trait, and would not announce the control as one that can be pressed.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       disabled={isDisabled}
       onPress={handlePress}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}

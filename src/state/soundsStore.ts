@@ -92,7 +92,17 @@ export function createSoundsStore({
       updateState({ isPlaying: false, sleepMinutes: selectedSleepMinutes, sleepEndsAt: null });
     }
 
+    /** A clock that was set back must not leave more time than the timer's whole duration. */
+    function capSleepDeadline(): void {
+      const { sleepMinutes, sleepEndsAt } = get();
+      const latestDeadline = getSleepDeadline(sleepMinutes ?? 0, clock.getNow());
+      if (sleepEndsAt !== null && latestDeadline !== null && sleepEndsAt > latestDeadline) {
+        set({ sleepEndsAt: latestDeadline });
+      }
+    }
+
     function checkSleepDeadline(): void {
+      capSleepDeadline();
       const { isPlaying, sleepEndsAt } = get();
       if (isSessionExpired({ deadline: sleepEndsAt, isPlaying }, clock.getNow())) {
         endSession();
@@ -108,6 +118,8 @@ export function createSoundsStore({
     }
 
     function markPaused(): void {
+      // With no timer running, the next Play reads the default again, which may have changed.
+      if (get().sleepEndsAt === null) set({ sleepMinutes: selectedSleepMinutes });
       updateState({ isPlaying: false });
       checkSleepDeadline();
     }

@@ -23,7 +23,7 @@ interface SleepCountdownProps {
 
 function Readout({ caption, value }: ReadoutProps): ReactElement {
   return (
-    <View style={[layout.grow, layout.shrink]}>
+    <View style={layout.shrink}>
       <Typography variant="small" color="onHeroQuiet">
         {caption}
       </Typography>
@@ -36,6 +36,7 @@ function Readout({ caption, value }: ReadoutProps): ReactElement {
 
 function SleepCountdown({ soundLabel, sleepEndsAt }: SleepCountdownProps): ReactElement {
   const checkSleepDeadline = useSounds((state) => state.checkSleepDeadline);
+  const isPlaying = useSounds((state) => state.isPlaying);
   const secondsLeft = useTick((now) => Math.max(Math.ceil((sleepEndsAt - now) / SECOND_MS), 0));
 
   // A paused player sends no status events, so nothing else would notice the deadline.
@@ -43,9 +44,10 @@ function SleepCountdown({ soundLabel, sleepEndsAt }: SleepCountdownProps): React
     if (secondsLeft === 0) checkSleepDeadline();
   }, [secondsLeft, checkSleepDeadline]);
 
+  const fadeText = secondsLeft > 0 ? 'fades out in' : 'is fading out';
   return (
     <Readout
-      caption={secondsLeft > 0 ? `${soundLabel} fades out in` : `${soundLabel} is fading out`}
+      caption={`${soundLabel} ${isPlaying ? fadeText : 'is paused. Timer ends in'}`}
       value={`${Math.floor(secondsLeft / 60)}:${padTwoDigits(secondsLeft % 60)}`}
     />
   );

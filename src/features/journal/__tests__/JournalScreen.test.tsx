@@ -5,7 +5,7 @@ import {
   failStorageCalls,
   getRadio,
   pressButton,
-  pressControl,
+  openTab,
   typeText,
 } from '@test/userActions';
 import { screen } from 'expo-router/testing-library';
@@ -79,11 +79,11 @@ it('finds one of 200 challenges by search', async () => {
 it('returns to All when the challenge of the filter is deleted', async () => {
   await renderApp({ url: '/journal', ...records });
   await chooseRadio('No sugar');
-  await pressControl('tab', 'Challenges');
+  await openTab('Challenges');
   await pressButton('No sugar');
   await pressButton('Delete');
   await pressButton('Delete');
-  await pressControl('tab', 'Journal');
+  await openTab('Journal');
   expect(listEntryBodies()).toEqual(['General note']);
 });
 
@@ -95,7 +95,7 @@ it('lists the readable entries beside a banner for the others', async () => {
 
 it('offers Retry after a failed load', async () => {
   const failure = failStorageCalls(await renderApp(records), 'getAllKeys');
-  await pressControl('tab', 'Journal');
+  await openTab('Journal');
   failure.mockRestore();
   await pressButton('Retry');
   expect(listEntryBodies()).toHaveLength(2);
@@ -114,4 +114,12 @@ describe('opened from a challenge', () => {
     await pressButton('Back');
     expect(screen).toHavePathname(`/challenge/${challenge.id}`);
   });
+});
+
+it('shows a note that was added from the notes of an earlier attempt', async () => {
+  await renderApp({ url: `/challenge/${challenge.id}/notes?attempt=1`, ...records });
+  await pressButton('New entry');
+  await typeText('Entry', 'Fresh note');
+  await pressButton('Save');
+  expect(listEntryBodies()).toContain('Fresh note');
 });

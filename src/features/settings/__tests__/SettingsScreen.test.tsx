@@ -6,6 +6,7 @@ import {
   getButton,
   getRadio,
   pressButton,
+  openTab,
   pressControl,
   typeText,
 } from '@test/userActions';
@@ -98,7 +99,7 @@ describe('Erase all data', () => {
   it('stops the sound', async () => {
     const { audio } = await renderApp({ url: '/sounds' });
     await pressButton('Play');
-    await pressControl('tab', 'Challenges');
+    await openTab('Challenges');
     await typeConfirmation('ERASE');
     await pressButton('Erase');
     expect(audio.getPlayingKey()).toBeNull();

@@ -5,6 +5,7 @@ import {
   getRadio,
   moveClock,
   pressButton,
+  openTab,
   pressControl,
   runAndFlush,
   setInBackground,
@@ -35,7 +36,7 @@ it('sets the volume from the slider', async () => {
 
 it('keeps playing on another tab', async () => {
   const { audio } = await playWithTimer();
-  await pressControl('tab', 'Challenges');
+  await openTab('Challenges');
   expect(audio.getPlayingKey()).toBe('ocean');
 });
 
@@ -83,4 +84,24 @@ it('keeps the screen awake when the toggle is turned on during playback', async 
   const { keepAwake } = await playWithTimer();
   await pressControl('switch', 'Keep screen awake');
   expect(keepAwake.isActive()).toBe(true);
+});
+
+it('uses a default sleep timer that was chosen after earlier playback', async () => {
+  await renderApp({ url: '/sounds' });
+  await pressButton('Play');
+  await pressButton('Pause');
+  await openTab('Challenges');
+  await pressButton('Settings');
+  await chooseRadio('30 minutes');
+  await pressButton('Back');
+  await openTab('Sounds');
+  await pressButton('Play');
+  expect(screen.getByText('30:00')).toBeVisible();
+});
+
+it('does not lengthen the timer when the clock is set back', async () => {
+  const { audio } = await playWithTimer();
+  moveClock(-60 * MINUTE_MS);
+  await runAndFlush(audio.emitStatus);
+  expect(screen.getByText('5:00')).toBeVisible();
 });
