@@ -37,3 +37,10 @@ test('a crash shows a recovery screen that leads back into the app', async ({
   await expect(getText(page, 'No commitments yet')).toBeVisible();
   expect(consoleProblems.splice(0)).toEqual(['Injected failure']);
 });
+
+test('a double tap on + does not press the Close button that replaces it', async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'New challenge').dblclick();
+  await getField(page, 'Title').click();
+  await expect(page).toHaveURL('/challenge/new');
+});

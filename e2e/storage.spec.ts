@@ -60,3 +60,31 @@ test('a change of time zone leaves the count alone', async ({ page, browser }) =
   await expect(getCard(aucklandPage, 'No sugar')).toHaveText(expectedCount);
   await aucklandPage.close();
 });
+
+test.describe('a rule changed in a second tab', () => {
+  test.beforeEach(async ({ page, context }) => {
+    const challenge = buildChallenge({ startedAt: Date.now() });
+    await openWithRecords(page, { challenges: [challenge] });
+    await getCard(page, 'No sugar').click();
+
+    const secondPage = await context.newPage();
+    await secondPage.goto(`/challenge/${challenge.id}/edit`);
+    await getField(secondPage, 'Failure rule').fill('Cake only.');
+    await getButton(secondPage, 'Save').click();
+    await expect(getCard(secondPage, 'No sugar')).toBeVisible();
+    await secondPage.close();
+  });
+
+  test('appears when the first tab returns to the front', async ({ page }) => {
+    await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+    await expect(getText(page, 'Cake only.')).toBeVisible();
+  });
+
+  test('survives a title edit in the first tab', async ({ page }) => {
+    await getButton(page, 'Edit').click();
+    await getField(page, 'Title').fill('No cake');
+    await getButton(page, 'Save').click();
+    await expect(page.getByRole('heading', { name: 'No cake' })).toBeVisible();
+    await expect(getText(page, 'Cake only.')).toBeVisible();
+  });
+});

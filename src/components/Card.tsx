@@ -9,13 +9,27 @@ interface CardProps {
   onPress?: () => void;
   /** What a screen reader says in place of a pressable card's contents. */
   spokenLabel?: string;
+  /** Makes a screen reader treat a card with no controls as one item. */
+  isGrouped?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-export function Card({ onPress, spokenLabel, style, children }: CardProps): ReactElement {
+export function Card({
+  onPress,
+  spokenLabel,
+  isGrouped,
+  style,
+  children,
+}: CardProps): ReactElement {
   const cardStyle = [useThemedStyles().card, style];
-  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  if (!onPress) {
+    return (
+      <View accessible={isGrouped} role={isGrouped ? 'group' : undefined} style={cardStyle}>
+        {children}
+      </View>
+    );
+  }
   return (
     <Touchable aria-label={spokenLabel} onPress={onPress} style={cardStyle}>
       {children}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE, getOutlinedSurface, SPACE } from './theme';
 import { createThemedStyles } from './themeContext';
 import { Touchable } from './Touchable';
@@ -9,18 +10,11 @@ interface ChipProps {
   spokenLabel?: string;
   /** When set, the chip is a radio button. When omitted, it is a plain button. */
   isSelected?: boolean;
-  /** Shares its row equally with its siblings. */
-  isStretched?: boolean;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
-export function Chip({
-  label,
-  spokenLabel,
-  isSelected,
-  isStretched,
-  onPress,
-}: ChipProps): ReactElement {
+export function Chip({ label, spokenLabel, isSelected, style, onPress }: ChipProps): ReactElement {
   const styles = useThemedStyles();
   return (
     <Touchable
@@ -28,7 +22,7 @@ export function Chip({
       aria-checked={isSelected}
       aria-label={spokenLabel}
       onPress={onPress}
-      style={[styles.pill, isStretched && styles.stretched, isSelected && styles.selected]}
+      style={[styles.pill, isSelected && styles.selected, style]}
     >
       <Typography variant="label" color={isSelected ? 'onBrand' : 'quietInk'} style={styles.label}>
         {label}
@@ -45,7 +39,6 @@ const useThemedStyles = createThemedStyles((palette) => ({
     paddingVertical: SPACE.tiny,
     ...getOutlinedSurface(palette, MIN_TARGET_SIZE / 2),
   },
-  stretched: { flexGrow: 1, maxWidth: '40%', paddingHorizontal: SPACE.small },
   selected: { backgroundColor: palette.brand, borderColor: palette.brand },
   label: { textAlign: 'center' },
 }));

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Chip } from './Chip';
 import { layout } from './layout';
-import { SPACE } from './theme';
+import { useContentWidth } from './Screen';
+import { MIN_TARGET_SIZE, SPACE } from './theme';
 
 export interface ChipOption<Value> {
   value: Value;
@@ -18,6 +19,17 @@ interface ChipGroupProps<Value> {
   isStretched?: boolean;
 }
 
+/** Divides `rowWidth` equally, over two even rows when `chipCount` targets do not fit on one. */
+function getStretchedStyle(chipCount: number, rowWidth: number): ViewStyle {
+  const fitsOneRow = chipCount * (MIN_TARGET_SIZE + SPACE.tiny) <= rowWidth;
+  const columnCount = fitsOneRow ? chipCount : Math.ceil(chipCount / 2);
+  return {
+    flexGrow: 1,
+    minWidth: Math.max(MIN_TARGET_SIZE, rowWidth / columnCount - SPACE.medium),
+    paddingHorizontal: SPACE.small,
+  };
+}
+
 export function ChipGroup<Value extends string | number>({
   label,
   options,
@@ -25,6 +37,7 @@ export function ChipGroup<Value extends string | number>({
   onSelect,
   isStretched,
 }: ChipGroupProps<Value>): ReactElement {
+  const stretchedStyle = getStretchedStyle(options.length, useContentWidth());
   return (
     <View
       role="radiogroup"
@@ -36,7 +49,7 @@ export function ChipGroup<Value extends string | number>({
           key={value}
           {...labels}
           isSelected={value === selectedValue}
-          isStretched={isStretched}
+          style={isStretched && stretchedStyle}
           onPress={() => onSelect(value)}
         />
       ))}

@@ -1,9 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '@/hooks/usePageTitle';
-import { SPACE, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from './theme';
+import { MAX_COLUMN_WIDTH, SPACE, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from './theme';
 
 export const HasTabBarContext = createContext(false);
 
@@ -17,6 +23,11 @@ export function useContentPadding(): ViewStyle {
   const tabBarSpace = useContext(HasTabBarContext) ? TAB_BAR_HEIGHT + TAB_BAR_MARGIN : 0;
   const paddingBottom = useSafeAreaInsets().bottom + tabBarSpace + SPACE.large;
   return { paddingTop: SPACE.tiny, paddingHorizontal: SPACE.large, paddingBottom };
+}
+
+/** Returns the width between a screen's side paddings. */
+export function useContentWidth(): number {
+  return Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - 2 * SPACE.large;
 }
 
 /** The frame of a route: below the status bar and above the keyboard. */

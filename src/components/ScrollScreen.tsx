@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { layout } from './layout';
 import { Screen, useContentPadding } from './Screen';
@@ -10,6 +10,7 @@ interface ScrollScreenProps extends Pick<ScrollViewProps, 'refreshControl'> {
   pageTitle?: string;
   /** For a title that can be long enough to fill a small screen. */
   isHeaderScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children?: ReactNode;
 }
 
@@ -18,6 +19,7 @@ export function ScrollScreen({
   pageTitle = header.title,
   isHeaderScrollable = false,
   refreshControl,
+  scrollRef,
   children,
 }: ScrollScreenProps): ReactElement {
   const contentPadding = useContentPadding();
@@ -25,6 +27,7 @@ export function ScrollScreen({
     <Screen pageTitle={pageTitle}>
       {!isHeaderScrollable && <ScreenHeader {...header} />}
       <ScrollView
+        ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={layout.grow}

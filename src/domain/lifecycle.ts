@@ -130,7 +130,7 @@ export function abandonChallenge(challenge: Challenge, now: Timestamp): Lifecycl
 /** Changes the title and rule. A changed rule is recorded with its time and previous text. */
 export function applyEdit(
   challenge: Challenge,
-  { title, rule }: ChallengeEdit,
+  { title = challenge.title, rule = challenge.rule }: Partial<ChallengeEdit>,
   now: Timestamp,
 ): LifecycleResult {
   const endedError = findEndedError(challenge, now);

@@ -31,7 +31,7 @@ export interface ChallengesState {
   loadChallenges: () => Promise<void>;
   completeDueChallenges: () => Promise<void>;
   createChallenge: (terms: ChallengeTerms, start: StartChoice) => ActionResult<Challenge>;
-  editChallenge: (id: string, edit: ChallengeEdit) => ActionResult<Challenge>;
+  editChallenge: (id: string, edit: Partial<ChallengeEdit>) => ActionResult<Challenge>;
   resetStreak: (id: string, attemptId: string, reason: string | null) => ActionResult<Challenge>;
   giveUpChallenge: (id: string) => ActionResult<Challenge>;
   dismissCompletionNotice: (id: string) => ActionResult<Challenge>;
@@ -120,7 +120,7 @@ export function createChallengesStore(
 
       editChallenge: (id, edit) =>
         applyChange(id, (stored, now) =>
-          isTitleTaken(edit.title, removeById(get().challenges, id), now)
+          isTitleTaken(edit.title ?? stored.title, removeById(get().challenges, id), now)
             ? createFailure('duplicate-title')
             : applyEdit(stored, edit, now),
         ),

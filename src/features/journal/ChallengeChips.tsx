@@ -1,10 +1,11 @@
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import type { ChipOption } from '@/components/ChipGroup';
 import { Input } from '@/components/Input';
 import { layout } from '@/components/layout';
-import { MAX_COLUMN_WIDTH, SPACE } from '@/components/theme';
+import { useContentWidth } from '@/components/Screen';
+import { SPACE } from '@/components/theme';
 import { Typography } from '@/components/Typography';
 import { getComparisonKey } from '@/core/text';
 import { useChallenges } from '@/state/storeHooks';
@@ -39,7 +40,7 @@ export const ChallengeChips = memo(function ChallengeChips({
 }: ChallengeChipsProps): ReactElement {
   const challenges = useChallenges((state) => state.challenges);
   const challengeOptions = useMemo(() => listChallengeOptions(challenges), [challenges]);
-  const maxChipWidth = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - 2 * SPACE.large;
+  const maxChipWidth = useContentWidth();
   const [query, setQuery] = useState('');
   // The initial selection, or the last one found by search, comes first so that it is in view.
   const [pinnedValue, setPinnedValue] = useState(selectedValue);
@@ -77,7 +78,8 @@ export const ChallengeChips = memo(function ChallengeChips({
         initialNumToRender={6}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
+        // A mouse cannot swipe.
+        showsHorizontalScrollIndicator={Platform.OS === 'web'}
         style={styles.row}
         contentContainerStyle={styles.rowContent}
         ListEmptyComponent={<Typography variant="small">No challenge has that title.</Typography>}

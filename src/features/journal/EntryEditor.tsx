@@ -96,8 +96,9 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
     );
   }
 
+  const unsavedTitle = initialContent.body === '' ? 'New entry' : 'Your draft';
   const header = {
-    title: savedEntry ? 'Edit entry' : 'New entry',
+    title: savedEntry ? 'Edit entry' : unsavedTitle,
     subtitle: savedEntry && formatDateTime(savedEntry.createdAt, today),
     hasBackButton: true,
     actions: (
@@ -124,7 +125,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
         onValueChanged={() => syncDraft(getContent())}
         multiline
         autoFocus={initialContent.body === ''}
-        placeholder="Write something to save."
+        placeholder="Write what is on your mind, then save it."
         characterLimit={TEXT_LIMITS.entry}
         hint={
           draftStatus === 'stored' ? 'Kept as a draft until you save or discard it.' : undefined

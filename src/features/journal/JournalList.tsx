@@ -56,7 +56,12 @@ export function JournalList({
     );
   }, [entries, filter, challenge, attemptNumber]);
 
-  const openNewEntry = (): void => router.navigate(`/entry/new?filter=${filter}`);
+  function openNewEntry(): void {
+    // A new entry cannot belong to an earlier attempt, so the list widens to show it.
+    if (attemptNumber !== undefined) onFilterChange(filter);
+    router.navigate(`/entry/new?filter=${filter}`);
+  }
+
   const emptyStates = {
     idle: <LoadingIndicator />,
     loading: <LoadingIndicator />,

@@ -24,7 +24,8 @@ interface DraftSync {
 }
 
 function hasChanges(content: EntryContent, savedEntry?: JournalEntry): boolean {
-  return savedEntry ? !hasSameContent(content, savedEntry) : !isBlank(content.body);
+  if (isBlank(content.body)) return false;
+  return !savedEntry || !hasSameContent(content, savedEntry);
 }
 
 export function useDraftSync({ initialContent, savedEntry }: EditorContent): DraftSync {

@@ -69,9 +69,7 @@ const useThemedStyles = createThemedStyles((palette) => ({
     boxShadow: `0 4px 14px ${palette.shadow}`,
   },
   tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minWidth: '18%',
+    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.card,

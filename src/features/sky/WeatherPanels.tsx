@@ -17,7 +17,7 @@ const KP_TAGS: Record<KpLevel, TagProps> = {
 
 function Panel({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (
-    <Card>
+    <Card isGrouped>
       <Typography variant="section">{label}</Typography>
       {children}
     </Card>
@@ -26,7 +26,7 @@ function Panel({ label, children }: { label: string; children: ReactNode }): Rea
 
 function Measurement({ value, unit }: { value: string; unit?: string }): ReactElement {
   return (
-    <Typography variant="display" style={[layout.grow, layout.shrink]}>
+    <Typography variant="display" style={[layout.shrink, unit !== undefined && layout.grow]}>
       {value}
       {unit !== undefined && <Typography>{` ${unit}`}</Typography>}
     </Typography>

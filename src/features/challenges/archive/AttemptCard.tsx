@@ -43,7 +43,7 @@ export const AttemptCard = memo(function AttemptCard({
   const notesPath = `/challenge/${challenge.id}/notes?attempt=${attempt.number}`;
 
   return (
-    <Card onPress={noteCount > 0 ? () => router.navigate(notesPath) : undefined}>
+    <Card isGrouped onPress={noteCount > 0 ? () => router.navigate(notesPath) : undefined}>
       <View style={layout.splitRow}>
         <View style={[layout.wrappingRow, layout.shrink]}>
           <Typography variant="cardTitle">{`Attempt #${attempt.number}`}</Typography>

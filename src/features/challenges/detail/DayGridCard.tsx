@@ -22,6 +22,7 @@ interface DayGridCardProps extends ChallengeProps {
 
 function describeNextTarget(challenge: Challenge, streakDays: number): string {
   const target = findNextTarget(challenge, streakDays);
+  if (target.kind === 'milestone' && streakDays === 0) return 'Next: your first full day';
   const goal = {
     finish: 'finish',
     'beat-best': 'beat your best',

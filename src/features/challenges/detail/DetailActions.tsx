@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LinkRow } from '@/components/LinkRow';
@@ -19,6 +19,20 @@ interface DetailActionsProps extends ChallengeProps {
 
 export function DetailActions({ challenge, noteCount }: DetailActionsProps): ReactElement {
   const { openSheet } = useSheet();
+  const typedReasonRef = useRef('');
+
+  function openResetSheet(): void {
+    openSheet(
+      <ResetSheet
+        challenge={challenge}
+        initialReason={typedReasonRef.current}
+        onReasonChange={(text) => {
+          typedReasonRef.current = text;
+        }}
+      />,
+    );
+  }
+
   return (
     <>
       <View style={styles.pair}>
@@ -48,7 +62,7 @@ export function DetailActions({ challenge, noteCount }: DetailActionsProps): Rea
           <Button
             label="I broke it"
             kind="destructiveTinted"
-            onPress={() => openSheet(<ResetSheet challenge={challenge} />)}
+            onPress={openResetSheet}
             style={styles.half}
           />
         ) : (

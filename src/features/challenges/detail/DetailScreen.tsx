@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -34,9 +35,16 @@ function StreakStatistics({ challenge }: ChallengeProps): ReactElement {
 }
 
 const ChallengeDetail = memo(function ChallengeDetail({ challenge }: ChallengeProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const { number: attemptNumber, outcome } = getLatestAttempt(challenge);
   const notes = useChallengeNotes(challenge);
-  const notePositions = notes?.positionsByAttempt.get(getLatestAttempt(challenge).number) ?? [];
+  const notePositions = notes?.positionsByAttempt.get(attemptNumber) ?? [];
   const noteDays = [...new Set(notePositions.map((position) => position.dayNumber))];
+
+  // The actions are at the bottom, and the result of a reset or a give-up is at the top.
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [attemptNumber, outcome]);
 
   const header = {
     title: challenge.title,
@@ -52,7 +60,7 @@ const ChallengeDetail = memo(function ChallengeDetail({ challenge }: ChallengePr
   };
 
   return (
-    <ScrollScreen header={header} pageTitle="Challenge" isHeaderScrollable>
+    <ScrollScreen header={header} pageTitle="Challenge" isHeaderScrollable scrollRef={scrollRef}>
       {challenge.endedAt === null ? (
         <TimerHero challenge={challenge} />
       ) : (

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import * as v from 'valibot';
 import { Chip } from '@/components/Chip';
 import { layout } from '@/components/layout';
@@ -22,7 +22,17 @@ import type { ChallengeProps } from '../ChallengeLoader';
 const MAX_REASON_CHIPS = 3;
 const MAX_CHIP_LENGTH = 32;
 
-export function ResetSheet({ challenge }: ChallengeProps): ReactElement {
+interface ResetSheetProps extends ChallengeProps {
+  /** The opener keeps the typed reason, so that a stray tap on the backdrop does not lose it. */
+  initialReason: string;
+  onReasonChange: (text: string) => void;
+}
+
+export function ResetSheet({
+  challenge,
+  initialReason,
+  onReasonChange,
+}: ResetSheetProps): ReactElement {
   const styles = useThemedStyles();
   const resetStreak = useChallenges((state) => state.resetStreak);
   const streakText = useTick((now) => formatDurationInWords(getElapsedMs(challenge, now)));
@@ -30,14 +40,22 @@ export function ResetSheet({ challenge }: ChallengeProps): ReactElement {
     () => listFrequentReasons(challenge, MAX_REASON_CHIPS),
     [challenge],
   );
-  const [reasonText, setReasonText] = useState('');
+  const [reasonText, setReasonText] = useState(initialReason);
   const reasonError = v.safeParse(optionalReasonSchema, reasonText).issues?.[0].message;
+
+  function changeReason(text: string): void {
+    setReasonText(text);
+    onReasonChange(text);
+  }
 
   async function handleConfirm(): Promise<string | null> {
     const reason = v.parse(optionalReasonSchema, reasonText);
-    return getFailureMessage(
-      await resetStreak(challenge.id, getLatestAttempt(challenge).id, reason),
-    );
+    const result = await resetStreak(challenge.id, getLatestAttempt(challenge).id, reason);
+    if (result.ok) {
+      onReasonChange('');
+      AccessibilityInfo.announceForAccessibility('Streak reset. You are on day 1.');
+    }
+    return getFailureMessage(result);
   }
 
   return (
@@ -57,7 +75,7 @@ export function ResetSheet({ challenge }: ChallengeProps): ReactElement {
         placeholder="What happened?"
         characterLimit={TEXT_LIMITS.reason}
         value={reasonText}
-        onChangeText={setReasonText}
+        onChangeText={changeReason}
         errorMessage={reasonError}
       />
       {frequentReasons.length > 0 && (
@@ -66,7 +84,7 @@ export function ResetSheet({ challenge }: ChallengeProps): ReactElement {
             <Chip
               key={reason}
               label={getExcerpt(reason, MAX_CHIP_LENGTH)}
-              onPress={() => setReasonText(reason)}
+              onPress={() => changeReason(reason)}
             />
           ))}
         </View>

@@ -19,7 +19,8 @@ const MAX_DAYS_IN_LARGE_CELLS = 50;
 const MAX_NUMBERED_DAYS = 99;
 
 function getColumnCount(durationDays: number): number {
-  if (durationDays <= MAX_DAYS_IN_LARGE_CELLS) return 10;
+  // An eleventh column keeps day 21, for example, from having a row to itself.
+  if (durationDays <= MAX_DAYS_IN_LARGE_CELLS) return durationDays % 10 === 1 ? 11 : 10;
   return durationDays <= MAX_NUMBERED_DAYS ? 15 : 30;
 }
 

@@ -5,46 +5,43 @@ import { navigateBack } from '@/components/navigateBack';
 import { removeById } from '@/core/collections';
 import { isActive } from '@/domain/challenge';
 import { createEditChallengeSchema } from '@/domain/challengeForm';
-import { TEXT_LIMITS } from '@/domain/fields';
 import { getCompletionTime } from '@/domain/streak';
 import { useAppRuntime, useChallenges } from '@/state/storeHooks';
 import { ChallengeLoader, type ChallengeProps } from '../ChallengeLoader';
 import { FormScreen } from './FormScreen';
 import { LockedTermsNote } from './LockedTermsNote';
 import { SaveControls } from './SaveControls';
+import { RULE_FIELD_PROPS, TITLE_FIELD_PROPS } from './textFieldProps';
 import { useChallengeForm } from './useChallengeForm';
 
 function EditChallengeForm({ challenge }: ChallengeProps): ReactElement {
   const { getNow } = useAppRuntime().services.clock;
   const challenges = useChallenges((state) => state.challenges);
   const editChallenge = useChallenges((state) => state.editChallenge);
-  // A challenge that completes during the edit keeps its form, and Save explains the refusal.
-  const [wasActiveOnMount] = useState(isActive(challenge));
+  const [original] = useState(challenge);
 
   const otherChallenges = removeById(challenges, challenge.id);
   const { control, saveControlsProps, currentMinute } = useChallengeForm({
     schema: createEditChallengeSchema({ otherChallenges, getNow }),
-    defaultValues: { title: challenge.title, rule: challenge.rule },
+    defaultValues: { title: original.title, rule: original.rule },
     discardTitle: `Discard changes to “${challenge.title}”?`,
-    saveValues: (edit) => editChallenge(challenge.id, edit),
+    // An untouched field is not sent, so it cannot revert a change made in another browser tab.
+    saveValues: ({ title, rule }) =>
+      editChallenge(challenge.id, {
+        title: title === original.title ? undefined : title,
+        rule: rule === original.rule ? undefined : rule,
+      }),
     onSaved: navigateBack,
   });
 
-  if (!wasActiveOnMount) return <Redirect href={`/challenge/${challenge.id}`} />;
+  // A challenge that completes during the edit keeps its form, and Save explains the refusal.
+  if (!isActive(original)) return <Redirect href={`/challenge/${challenge.id}`} />;
   return (
     <FormScreen title="Edit challenge">
+      <FormTextField control={control} {...TITLE_FIELD_PROPS} />
       <FormTextField
         control={control}
-        name="title"
-        label="Title"
-        characterLimit={TEXT_LIMITS.title}
-      />
-      <FormTextField
-        control={control}
-        name="rule"
-        label="Failure rule"
-        multiline
-        characterLimit={TEXT_LIMITS.rule}
+        {...RULE_FIELD_PROPS}
         hint="Each change to the rule is kept in the archive, with its time and the old wording."
       />
       <LockedTermsNote endsAt={getCompletionTime(challenge)} now={currentMinute} />

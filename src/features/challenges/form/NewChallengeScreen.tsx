@@ -4,7 +4,6 @@ import { useController } from 'react-hook-form';
 import { FormTextField } from '@/components/FormTextField';
 import type { ChallengeTerms } from '@/domain/challenge';
 import { createNewChallengeSchema, type NewChallengeInput } from '@/domain/challengeForm';
-import { TEXT_LIMITS } from '@/domain/fields';
 import { findContinuationStart } from '@/domain/startTime';
 import { useTick } from '@/hooks/useTick';
 import { useAppRuntime, useChallenges } from '@/state/storeHooks';
@@ -16,6 +15,7 @@ import { FormScreen } from './FormScreen';
 import { SaveControls } from './SaveControls';
 import { StartField } from './StartField';
 import { StartSummary } from './StartSummary';
+import { RULE_FIELD_PROPS, TITLE_FIELD_PROPS } from './textFieldProps';
 import { useChallengeForm } from './useChallengeForm';
 
 const BLANK_TERMS: ChallengeTerms = { title: '', category: 'quit', durationDays: 30, rule: '' };
@@ -52,12 +52,7 @@ export function NewChallengeScreen(): ReactElement {
 
   return (
     <FormScreen title="New challenge">
-      <FormTextField
-        control={control}
-        name="title"
-        label="Title"
-        characterLimit={TEXT_LIMITS.title}
-      />
+      <FormTextField control={control} {...TITLE_FIELD_PROPS} />
       <CategoryPicker value={category.field.value} onChange={category.field.onChange} />
       <DurationField
         value={duration.field.value}
@@ -66,10 +61,7 @@ export function NewChallengeScreen(): ReactElement {
       />
       <FormTextField
         control={control}
-        name="rule"
-        label="Failure rule"
-        multiline
-        characterLimit={TEXT_LIMITS.rule}
+        {...RULE_FIELD_PROPS}
         hint={CATEGORY_PRESENTATION[category.field.value].ruleHint}
       />
       <StartField

@@ -37,7 +37,7 @@ export function SaveControls({
       <Notice message={failureMessage} />
       {isInvalid && (
         <Typography variant="small" aria-live="polite" style={layout.centerText}>
-          {`To save, fill in or correct the ${invalidNames.join(' and the ')}.`}
+          {`To save, fill in or correct: ${invalidNames.join(', ')}.`}
         </Typography>
       )}
       <Button label="Save" isDisabled={isInvalid || isSubmitting} onPress={onSave} />

@@ -6,7 +6,7 @@ import {
   getButton,
   getRadio,
   pressButton,
-  pressControl,
+  openTab,
   queryButton,
   typeText,
 } from '@test/userActions';
@@ -125,11 +125,11 @@ describe('a draft', () => {
   it('becomes General when its challenge is deleted', async () => {
     await typeLinkedDraft();
     await pressButton('Back');
-    await pressControl('tab', 'Challenges');
+    await openTab('Challenges');
     await pressButton('No sugar');
     await pressButton('Delete');
     await pressButton('Delete');
-    await pressControl('tab', 'Journal');
+    await openTab('Journal');
     expect(getButton('Half a thought')).toHaveTextContent(/^General/);
   });
 
@@ -145,4 +145,11 @@ describe('a draft', () => {
     await pressButton('Back');
     expect(screen.getByText('Discard this text?')).toBeVisible();
   });
+});
+
+it('keeps no draft of an entry whose text was cleared', async () => {
+  const entry = buildEntry();
+  const services = await renderApp({ url: `/entry/${entry.id}`, entries: [entry] });
+  await typeText('Entry', '');
+  expect(countKeys(services, 'draft:')).toBe(0);
 });

@@ -79,3 +79,14 @@ it('completes the challenge, and says so, when confirmed after its end', async (
   await pressButton('Cancel');
   expect(screen.getByText('30 days with no break reported')).toBeVisible();
 });
+
+it.each([
+  ['Cancel', 'Cake'],
+  ['Reset streak', ''],
+])('reopens after %s with the reason %j', async (buttonName, expectedReason) => {
+  await openResetSheet();
+  await typeText('Reason (optional)', 'Cake');
+  await pressButton(buttonName);
+  await pressButton('I broke it');
+  expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue(expectedReason);
+});

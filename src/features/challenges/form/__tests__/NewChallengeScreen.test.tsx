@@ -33,9 +33,7 @@ it('saves a challenge that is still there after a restart', async () => {
 it('says why Save is disabled on a blank form', async () => {
   await renderApp({ url: '/challenge/new' });
   expect(getButton('Save')).toBeDisabled();
-  expect(
-    screen.getByText('To save, fill in or correct the title and the failure rule.'),
-  ).toBeVisible();
+  expect(screen.getByText('To save, fill in or correct: title, failure rule.')).toBeVisible();
 });
 
 it.each([

@@ -6,7 +6,7 @@ import {
   getButton,
   moveClock,
   pressButton,
-  pressControl,
+  openTab,
   queryButton,
   setInBackground,
 } from '@test/userActions';
@@ -67,7 +67,7 @@ describe('a card', () => {
 
   it('does not tick behind another tab', async () => {
     await renderApp({ challenges: [buildChallenge()] });
-    await pressControl('tab', 'Journal');
+    await openTab('Journal');
     await advanceTime(5 * SECOND_MS);
     expectTimer('0d 00h 00m 00s');
   });
