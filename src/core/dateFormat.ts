@@ -23,6 +23,7 @@ function applyFormat(formatName: keyof typeof FORMAT_OPTIONS, timestamp: Timesta
 /** The first formatter loads the locale's data, which takes longer than a frame. */
 export function preloadDateFormats(): void {
   applyFormat('weekday', 0);
+  applyFormat('date', 0);
   applyFormat('time', 0);
 }
 

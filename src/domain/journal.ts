@@ -1,5 +1,5 @@
 import type { Timestamp } from '@/core/time';
-import type { Challenge } from './challenge';
+import type { Attempt, Challenge } from './challenge';
 import { getDayNumber, getPlannedEnd } from './streak';
 
 export interface JournalEntry {
@@ -18,7 +18,7 @@ export interface Draft extends EntryContent {
   updatedAt: Timestamp;
 }
 
-export interface EntryPosition {
+interface EntryPosition {
   attemptNumber: number;
   dayNumber: number;
 }
@@ -27,18 +27,33 @@ export function hasSameContent(first: EntryContent, second: EntryContent): boole
   return first.body.trim() === second.body.trim() && first.challengeId === second.challengeId;
 }
 
+function containsTime(challenge: Challenge, attempt: Attempt, timestamp: Timestamp): boolean {
+  const endsAt = attempt.endedAt ?? getPlannedEnd(attempt.startedAt, challenge.durationDays);
+  return attempt.startedAt <= timestamp && timestamp <= endsAt;
+}
+
 /**
  * Returns the attempt and day that contain `createdAt`, or null if no attempt does. Attempts
  * overlap after the clock is set back, and then the one with the highest number is used.
  */
 export function locateEntry(challenge: Challenge, createdAt: Timestamp): EntryPosition | null {
-  const attempt = challenge.attempts.findLast(
-    ({ startedAt, endedAt }) =>
-      startedAt <= createdAt &&
-      createdAt <= (endedAt ?? getPlannedEnd(startedAt, challenge.durationDays)),
-  );
+  const attempt = challenge.attempts.findLast((item) => containsTime(challenge, item, createdAt));
   if (!attempt) return null;
   return { attemptNumber: attempt.number, dayNumber: getDayNumber(challenge, attempt, createdAt) };
+}
+
+/** Returns the day number of each of `notes` that was written during `attempt`. */
+export function listNoteDays(
+  challenge: Challenge,
+  attempt: Attempt,
+  notes: readonly JournalEntry[],
+): number[] {
+  // The first filter keeps locateEntry from scanning every attempt for every note.
+  return notes
+    .filter((note) => containsTime(challenge, attempt, note.createdAt))
+    .flatMap((note) => locateEntry(challenge, note.createdAt) ?? [])
+    .filter((position) => position.attemptNumber === attempt.number)
+    .map((position) => position.dayNumber);
 }
 
 /** Omits drafts equal to their saved entry, which remain if the app stops in the middle of a save. */

@@ -1,6 +1,6 @@
 import { addBreak, buildChallenge, buildEntry, markAbandoned, START_TIME } from '@test/builders';
 import { DAY_MS } from '@/core/time';
-import { listUnsavedDrafts, locateEntry } from '../journal';
+import { listNoteDays, listUnsavedDrafts, locateEntry } from '../journal';
 
 describe('locateEntry', () => {
   const challenge = addBreak(buildChallenge(), 3 * DAY_MS);
@@ -37,4 +37,16 @@ describe('listUnsavedDrafts', () => {
       expect(listUnsavedDrafts([{ ...draft, ...change }], [entry])).toHaveLength(1);
     },
   );
+});
+
+describe('listNoteDays', () => {
+  it('counts a note once when a clock change makes attempts overlap', () => {
+    const challenge = addBreak(addBreak(buildChallenge(), 3 * DAY_MS), -2 * DAY_MS);
+    const notes = [buildEntry({ createdAt: START_TIME + 2 * DAY_MS })];
+    expect(challenge.attempts.map((attempt) => listNoteDays(challenge, attempt, notes))).toEqual([
+      [],
+      [],
+      [2],
+    ]);
+  });
 });

@@ -4,6 +4,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { Typography } from '@/components/Typography';
 import { removeById } from '@/core/collections';
 import { listPastChallenges, type Attempt, type Challenge } from '@/domain/challenge';
+import { listNoteDays } from '@/domain/journal';
 import { useToday } from '@/hooks/useTick';
 import { useChallenges } from '@/state/storeHooks';
 import { ChallengeLoader, type ChallengeProps } from '../ChallengeLoader';
@@ -32,14 +33,14 @@ const ChallengeArchive = memo(function ChallengeArchive({
   challenge,
 }: ChallengeProps): ReactElement {
   const today = useToday();
-  const notes = useChallengeNotes(challenge);
+  const notes = useChallengeNotes(challenge.id);
   const challenges = useChallenges((state) => state.challenges);
   const rows = useMemo(() => buildRows(challenge, challenges), [challenge, challenges]);
 
   function renderRow({ item }: ListRenderItemInfo<ArchiveRow>): ReactElement {
     switch (item.kind) {
       case 'attempt': {
-        const noteCount = notes?.positionsByAttempt.get(item.attempt.number)?.length ?? 0;
+        const noteCount = listNoteDays(challenge, item.attempt, notes ?? []).length;
         return (
           <AttemptCard
             challenge={challenge}

@@ -9,10 +9,10 @@ import { useChallengeNotes } from '../useChallengeNotes';
 
 export function DeleteChallengeSheet({ challenge }: ChallengeProps): ReactElement {
   const { stores } = useAppRuntime();
-  const notes = useChallengeNotes(challenge);
+  const notes = useChallengeNotes(challenge.id);
   const isCountingNotes = useJournal((state) => state.loadStatus === 'loading');
   const attemptsText = formatCount(challenge.attempts.length, 'attempt');
-  const notesText = notes ? formatCount(notes.totalCount, 'note') : 'all its notes';
+  const notesText = notes ? formatCount(notes.length, 'note') : 'all its notes';
 
   return (
     <ConfirmSheet

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Typography } from '@/components/Typography';
 import { getLatestAttempt, isActive } from '@/domain/challenge';
+import { listNoteDays } from '@/domain/journal';
 import { getLongestStreak, getStreakDays } from '@/domain/streak';
 import { useTick } from '@/hooks/useTick';
 import { describeTerms } from '../categories';
@@ -36,15 +37,14 @@ function StreakStatistics({ challenge }: ChallengeProps): ReactElement {
 
 const ChallengeDetail = memo(function ChallengeDetail({ challenge }: ChallengeProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
-  const { number: attemptNumber, outcome } = getLatestAttempt(challenge);
-  const notes = useChallengeNotes(challenge);
-  const notePositions = notes?.positionsByAttempt.get(attemptNumber) ?? [];
-  const noteDays = [...new Set(notePositions.map((position) => position.dayNumber))];
+  const attempt = getLatestAttempt(challenge);
+  const notes = useChallengeNotes(challenge.id);
+  const noteDays = [...new Set(listNoteDays(challenge, attempt, notes ?? []))];
 
   // The actions are at the bottom, and the result of a reset or a give-up is at the top.
   useEffect(() => {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [attemptNumber, outcome]);
+  }, [attempt.number, attempt.outcome]);
 
   const header = {
     title: challenge.title,
@@ -72,7 +72,7 @@ const ChallengeDetail = memo(function ChallengeDetail({ challenge }: ChallengePr
         <Typography>{challenge.rule}</Typography>
       </Card>
       <DayGridCard challenge={challenge} noteDays={noteDays} />
-      <DetailActions challenge={challenge} noteCount={notes?.totalCount} />
+      <DetailActions challenge={challenge} noteCount={notes?.length} />
     </ScrollScreen>
   );
 });
