@@ -18,7 +18,7 @@ const PLATFORM_TESTS =
 const PORTABLE_TESTS = '<rootDir>/{src/core,src/data,src/domain,scripts,test}/**/*.test.ts';
 
 module.exports = {
-  // The first screen test of a run also pays for transforming React Native.
+  // The first screen test of a run also transforms React Native.
   testTimeout: 300_000,
   maxWorkers: 2,
   projects: [

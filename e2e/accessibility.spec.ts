@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { buildSampleRecords } from '../dev/sampleData';
 import { openWithRecords } from './support/actions';
 import { test } from './support/fixtures';
-import { visitEveryScreen } from './support/tour';
+import { visitEveryScreen } from './support/visitEveryScreen';
 
 async function expectNoViolations(page, screenName) {
   // Legacy mode skips the extra page that axe opens for cross-origin frames; the app has none.

@@ -11,7 +11,7 @@ import { test } from './support/fixtures';
 
 const MAX_TAB_PRESSES = 40;
 
-async function tabTo(page, control) {
+async function focusWithTabKey(page, control) {
   await expect(control).toBeVisible();
   for (let pressCount = 0; pressCount < MAX_TAB_PRESSES; pressCount += 1) {
     if (await control.evaluate((element) => element === document.activeElement)) return;
@@ -21,12 +21,12 @@ async function tabTo(page, control) {
 }
 
 async function activateControl(page, control) {
-  await tabTo(page, control);
+  await focusWithTabKey(page, control);
   await page.keyboard.press('Space');
 }
 
-async function typeInto(page, fieldName, text) {
-  await tabTo(page, getField(page, fieldName));
+async function typeIntoField(page, fieldName, text) {
+  await focusWithTabKey(page, getField(page, fieldName));
   await page.keyboard.type(text);
 }
 
@@ -34,9 +34,9 @@ test.beforeEach(({ page }) => page.goto('/'));
 
 test('a challenge can be created and reset', async ({ page }) => {
   await activateControl(page, getButton(page, 'New challenge'));
-  await typeInto(page, 'Title', 'No sugar');
+  await typeIntoField(page, 'Title', 'No sugar');
   await activateControl(page, getRadio(page, '21 days'));
-  await typeInto(page, 'Failure rule', 'Any dessert.');
+  await typeIntoField(page, 'Failure rule', 'Any dessert.');
   await activateControl(page, getButton(page, 'Save'));
   await activateControl(page, getCard(page, 'No sugar'));
   await activateControl(page, getButton(page, 'I broke it'));
@@ -48,7 +48,7 @@ test('a challenge can be created and reset', async ({ page }) => {
 test('an entry can be written', async ({ page }) => {
   await activateControl(page, page.getByRole('tab', { name: 'Journal' }));
   await activateControl(page, getButton(page, 'New entry'));
-  await typeInto(page, 'Entry', '<b>Plain text</b>');
+  await typeIntoField(page, 'Entry', '<b>Plain text</b>');
   await activateControl(page, getButton(page, 'Save'));
   await expect(getButton(page, /^General Today/)).toContainText('<b>Plain text</b>');
 });
@@ -56,7 +56,7 @@ test('an entry can be written', async ({ page }) => {
 test('the volume follows the arrow keys', async ({ page }) => {
   await activateControl(page, page.getByRole('tab', { name: 'Sounds' }));
   const slider = page.getByRole('slider', { name: 'Volume' });
-  await tabTo(page, slider);
+  await focusWithTabKey(page, slider);
   await page.keyboard.press('ArrowRight');
   await expect(slider).toHaveAttribute('aria-valuenow', '55');
 });
@@ -64,7 +64,7 @@ test('the volume follows the arrow keys', async ({ page }) => {
 test('all data can be erased', async ({ page }) => {
   await activateControl(page, getButton(page, 'Settings'));
   await activateControl(page, getButton(page, 'Erase all data'));
-  await typeInto(page, 'Type ERASE to confirm', 'ERASE');
+  await typeIntoField(page, 'Type ERASE to confirm', 'ERASE');
   await activateControl(page, getButton(page, 'Erase'));
   await expect(getText(page, 'No commitments yet')).toBeVisible();
 });

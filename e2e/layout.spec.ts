@@ -5,7 +5,7 @@ import { getCard, openWithRecords } from './support/actions';
 import { buildExtremeRecords } from './support/extremeRecords';
 import { test } from './support/fixtures';
 import { setTextScale } from './support/textScale';
-import { visitEveryScreen } from './support/tour';
+import { visitEveryScreen } from './support/visitEveryScreen';
 
 /** Runs in the page. Returns text that is cut or off screen, and targets under 44 points. */
 function findLayoutFaults() {

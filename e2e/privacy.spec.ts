@@ -3,9 +3,9 @@ import { MINUTE_MS } from '@/core/time';
 import { buildSampleRecords } from '../dev/sampleData';
 import { openWithRecords } from './support/actions';
 import { NOAA_ORIGIN, test } from './support/fixtures';
-import { visitEveryScreen } from './support/tour';
+import { visitEveryScreen } from './support/visitEveryScreen';
 
-test('a whole tour makes only two anonymous requests, both to NOAA', async ({
+test('visiting every screen makes only two anonymous requests, both to NOAA', async ({
   page,
   context,
   externalRequests,

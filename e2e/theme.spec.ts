@@ -2,12 +2,12 @@ import { expect } from '@playwright/test';
 import { getRadio } from './support/actions';
 import { test } from './support/fixtures';
 
-const DARK_INK = 'rgb(228, 238, 238)';
+const DARK_TEXT_COLOR = 'rgb(228, 238, 238)';
 
 test('System follows the device', async ({ page }) => {
   await page.goto('/');
   await page.emulateMedia({ colorScheme: 'dark' });
-  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', DARK_INK);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', DARK_TEXT_COLOR);
 });
 
 test.describe('Dark on a light device', () => {
@@ -33,6 +33,6 @@ test.describe('Dark on a light device', () => {
       }).observe(document, { childList: true, subtree: true });
     });
     await page.reload();
-    await expect.poll(() => page.evaluate(() => window.firstHeadingColor)).toBe(DARK_INK);
+    await expect.poll(() => page.evaluate(() => window.firstHeadingColor)).toBe(DARK_TEXT_COLOR);
   });
 });

@@ -10,7 +10,7 @@ import {
   reportBreak,
 } from '../support/actions';
 import { test } from '../support/fixtures';
-import { visitEveryScreen } from '../support/tour';
+import { visitEveryScreen } from '../support/visitEveryScreen';
 
 async function clickPanelControl(page, control) {
   await getButton(page, /^Dev panel/).click();
@@ -46,7 +46,7 @@ test('data is stored under its own namespace', async ({ page }) => {
   ]);
 });
 
-test('a whole tour of the sample data logs no problem and makes no outside request', async ({
+test('visiting every screen logs no problem and makes no outside request', async ({
   page,
   consoleProblems,
   externalRequests,

@@ -1,5 +1,5 @@
 import { createChirp } from './dsp/chirp';
-import { easeInOut, interpolate } from './dsp/modulation';
+import { easeInOut, interpolateValue } from './dsp/modulation';
 import { convertToFrames, type Signal } from './dsp/signal';
 
 const VIBRATO_HZ = 32;
@@ -23,25 +23,25 @@ function createWhistleNotes(): Note[] {
 }
 
 function createWarbleNotes(random: () => number): Note[] {
-  return Array.from({ length: Math.round(interpolate(5, 9, random())) }, () => {
-    const startHz = interpolate(1800, 3000, random());
+  return Array.from({ length: Math.round(interpolateValue(5, 9, random())) }, () => {
+    const startHz = interpolateValue(1800, 3000, random());
     return {
       startHz,
-      endHz: startHz * interpolate(0.75, 1.35, random()),
-      durationSeconds: interpolate(0.08, 0.24, random()),
-      restSeconds: interpolate(0.02, 0.12, random()),
-      gain: interpolate(0.6, 1, random()),
+      endHz: startHz * interpolateValue(0.75, 1.35, random()),
+      durationSeconds: interpolateValue(0.08, 0.24, random()),
+      restSeconds: interpolateValue(0.02, 0.12, random()),
+      gain: interpolateValue(0.6, 1, random()),
     };
   });
 }
 
 function createTrillNotes(random: () => number): Note[] {
-  const noteCount = Math.round(interpolate(10, 16, random()));
+  const noteCount = Math.round(interpolateValue(10, 16, random()));
   return Array.from({ length: noteCount }, (_, index) => {
     const progress = (index + 0.5) / noteCount;
     return {
-      startHz: interpolate(4600, 4000, progress),
-      endHz: interpolate(3400, 2900, progress),
+      startHz: interpolateValue(4600, 4000, progress),
+      endHz: interpolateValue(3400, 2900, progress),
       durationSeconds: 0.055,
       restSeconds: 0.035,
       gain: Math.sin(Math.PI * progress),
@@ -69,7 +69,11 @@ function renderNote(note: Note, pitchRatio: number): number[] {
   const tone = createChirp(
     note.durationSeconds,
     (time) => {
-      const glideHz = interpolate(note.startHz, note.endHz, easeInOut(time / note.durationSeconds));
+      const glideHz = interpolateValue(
+        note.startHz,
+        note.endHz,
+        easeInOut(time / note.durationSeconds),
+      );
       const vibrato = 1 + VIBRATO_DEPTH * Math.sin(2 * Math.PI * VIBRATO_HZ * time);
       return glideHz * vibrato * pitchRatio;
     },
@@ -81,7 +85,7 @@ function renderNote(note: Note, pitchRatio: number): number[] {
 
 /** Returns one phrase, transposed at random so that no two are identical. */
 export function createBirdsong(songType: SongType, random: () => number): Signal {
-  const pitchRatio = interpolate(0.92, 1.08, random());
+  const pitchRatio = interpolateValue(0.92, 1.08, random());
   const notes = NOTE_FACTORIES[songType](random);
   return Float64Array.from(notes.flatMap((note) => renderNote(note, pitchRatio)));
 }

@@ -1,7 +1,7 @@
 import { createChirp } from './dsp/chirp';
 import { applyBandPass, applyLowPass } from './dsp/filters';
 import { applyGain, mixClips, mixSignals, type Clip } from './dsp/mixing';
-import { createEnvelope, createRandomCurve, interpolate } from './dsp/modulation';
+import { createEnvelope, createRandomCurve, interpolateValue } from './dsp/modulation';
 import { createPinkNoise } from './dsp/noise';
 import { applyReverb, type ReverbOptions } from './dsp/reverb';
 import { createStereo, LOOP_SECONDS, type Signal, type StereoSignal } from './dsp/signal';
@@ -45,7 +45,7 @@ function createAir(random: () => number): Signal {
   const resonances = AIR_RESONANCES.map(({ centerHz, q, gain }) => {
     const drift = createRandomCurve(random, 0.2);
     const resonance = applyBandPass(createPinkNoise(random), centerHz, q);
-    return applyGain(resonance, (time) => gain * interpolate(0.5, 1, drift(time)));
+    return applyGain(resonance, (time) => gain * interpolateValue(0.5, 1, drift(time)));
   });
   return applyLowPass(mixSignals(resonances), 900);
 }
@@ -56,7 +56,7 @@ function createDrip(pitchHz: number): Signal {
   const durationSeconds = 8 * decaySeconds;
   return createChirp(
     durationSeconds,
-    (time) => pitchHz * interpolate(1, 2.4, time / durationSeconds),
+    (time) => pitchHz * interpolateValue(1, 2.4, time / durationSeconds),
     createEnvelope(0.002, decaySeconds),
   );
 }
@@ -64,9 +64,9 @@ function createDrip(pitchHz: number): Signal {
 function createDrips(source: DripSource, random: () => number): Clip[] {
   const intervalSeconds = LOOP_SECONDS / source.dripCount;
   return Array.from({ length: source.dripCount }, (_, index) => ({
-    samples: createDrip(source.pitchHz * interpolate(0.85, 1.15, random())),
-    startTime: (index + interpolate(0.15, 0.85, random())) * intervalSeconds,
-    gain: source.gain * interpolate(0.6, 1, random()),
+    samples: createDrip(source.pitchHz * interpolateValue(0.85, 1.15, random())),
+    startTime: (index + interpolateValue(0.15, 0.85, random())) * intervalSeconds,
+    gain: source.gain * interpolateValue(0.6, 1, random()),
     pan: source.pan,
   }));
 }

@@ -1,6 +1,6 @@
 import { applyBandPass, applyLowPass } from './dsp/filters';
 import { applyGain, mixSignals } from './dsp/mixing';
-import { createOscillator, createPeriodicCurve, interpolate } from './dsp/modulation';
+import { createOscillator, createPeriodicCurve, interpolateValue } from './dsp/modulation';
 import { createPinkNoise } from './dsp/noise';
 import { createSignal, createStereo, type Signal, type StereoSignal } from './dsp/signal';
 
@@ -35,8 +35,8 @@ function createPartial(frequencyHz: number, random: () => number): Signal {
   // The phase depends only on the frequency, so equal partials cannot cancel in a mono downmix.
   // The square root keeps the harmonics from aligning into a pulse train, which would buzz.
   const center = createOscillator(frequencyHz, Math.sqrt(frequencyHz));
-  const flat = createOscillator(frequencyHz - interpolate(0.06, 0.3, random()), random());
-  const sharp = createOscillator(frequencyHz + interpolate(0.06, 0.3, random()), random());
+  const flat = createOscillator(frequencyHz - interpolateValue(0.06, 0.3, random()), random());
+  const sharp = createOscillator(frequencyHz + interpolateValue(0.06, 0.3, random()), random());
   return createSignal((time) => center(time) + DETUNED_GAIN * (flat(time) + sharp(time)));
 }
 

@@ -1,7 +1,7 @@
 import { createBirdsong, type SongType } from './birdsong';
 import { applyBandPass, applyLowPass } from './dsp/filters';
 import { applyGain, mixClips, mixSignals, type Clip } from './dsp/mixing';
-import { createPeriodicCurve, createRandomCurve, interpolate } from './dsp/modulation';
+import { createPeriodicCurve, createRandomCurve, interpolateValue } from './dsp/modulation';
 import { createPinkNoise } from './dsp/noise';
 import { applyReverb, type ReverbOptions } from './dsp/reverb';
 import { createStereo, type Curve, type Signal, type StereoSignal } from './dsp/signal';
@@ -37,23 +37,23 @@ const REVERB: ReverbOptions = {
 function createWind(strength: Curve, random: () => number): Signal {
   const wind = applyBandPass(
     createPinkNoise(random),
-    (time) => interpolate(280, 620, strength(time)),
+    (time) => interpolateValue(280, 620, strength(time)),
     0.9,
   );
-  return applyGain(wind, (time) => interpolate(0.17, 0.45, strength(time)));
+  return applyGain(wind, (time) => interpolateValue(0.17, 0.45, strength(time)));
 }
 
 /** High noise, modulated at the rates of swaying branches and of fluttering leaves. */
 function createLeaves(centerHz: number, strength: Curve, random: () => number): Signal {
   const sway = createRandomCurve(random, 2.5);
-  const flutter = createRandomCurve(random, interpolate(30, 60, random()));
+  const flutter = createRandomCurve(random, interpolateValue(30, 60, random()));
   const rustle = applyLowPass(applyBandPass(createPinkNoise(random), centerHz, 1.2), 7000);
   return applyGain(
     rustle,
     (time) =>
-      interpolate(0.1, 0.55, strength(time) ** 2) *
-      interpolate(0.6, 1, sway(time)) *
-      interpolate(0.25, 1, flutter(time) ** 2),
+      interpolateValue(0.1, 0.55, strength(time) ** 2) *
+      interpolateValue(0.6, 1, sway(time)) *
+      interpolateValue(0.25, 1, flutter(time) ** 2),
   );
 }
 

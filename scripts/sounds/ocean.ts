@@ -1,6 +1,6 @@
 import { applyBandPass, applyLowPass } from './dsp/filters';
 import { applyGain, getPanGain, mixSignals } from './dsp/mixing';
-import { createEnvelope, createRandomCurve, interpolate, repeatCurve } from './dsp/modulation';
+import { createEnvelope, createRandomCurve, interpolateValue, repeatCurve } from './dsp/modulation';
 import { createPinkNoise } from './dsp/noise';
 import { createStereo, type Channel, type Signal, type StereoSignal } from './dsp/signal';
 
@@ -25,7 +25,7 @@ function createSwell({ breakTime, size }: Wave, random: () => number): Signal {
   const riseSeconds = 4 * size;
   const envelope = repeatCurve(createEnvelope(riseSeconds + 0.5, 1.2), breakTime - riseSeconds);
   const rumble = applyLowPass(createPinkNoise(random), (time) =>
-    interpolate(250, 850, envelope(time)),
+    interpolateValue(250, 850, envelope(time)),
   );
   return applyGain(rumble, (time) => 0.45 * envelope(time));
 }
@@ -35,9 +35,9 @@ function createBreak({ breakTime, size }: Wave, random: () => number): Signal {
   const envelope = repeatCurve(createEnvelope(1.4, 2.8 * size), breakTime);
   const turbulence = createRandomCurve(random, 7);
   const crash = applyLowPass(createPinkNoise(random), (time) =>
-    interpolate(700, 3800 * size, envelope(time)),
+    interpolateValue(700, 3800 * size, envelope(time)),
   );
-  return applyGain(crash, (time) => envelope(time) * interpolate(0.6, 0.8, turbulence(time)));
+  return applyGain(crash, (time) => envelope(time) * interpolateValue(0.6, 0.8, turbulence(time)));
 }
 
 /** A grainy hiss that rises in pitch as the water drains back over the sand. */
@@ -47,10 +47,10 @@ function createBackwash({ breakTime, size }: Wave, random: () => number): Signal
   const grain = createRandomCurve(random, 90);
   const hiss = applyBandPass(
     createPinkNoise(random),
-    (time) => interpolate(4200, 900, waterDepth(time)),
+    (time) => interpolateValue(4200, 900, waterDepth(time)),
     0.7,
   );
-  return applyGain(hiss, (time) => envelope(time) * interpolate(0.3, 0.6, grain(time) ** 2));
+  return applyGain(hiss, (time) => envelope(time) * interpolateValue(0.3, 0.6, grain(time) ** 2));
 }
 
 function createWave(wave: Wave, channel: Channel, random: () => number): Signal {
@@ -64,7 +64,7 @@ function createWave(wave: Wave, channel: Channel, random: () => number): Signal 
 function createDistantSurf(random: () => number): Signal {
   const level = createRandomCurve(random, 0.4);
   const surf = applyLowPass(createPinkNoise(random), 800);
-  return applyGain(surf, (time) => interpolate(0.13, 0.17, level(time)));
+  return applyGain(surf, (time) => interpolateValue(0.13, 0.17, level(time)));
 }
 
 /** Uneven swells that break and draw back, over distant surf. */

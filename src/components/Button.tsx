@@ -10,7 +10,7 @@ type ButtonKind = 'filled' | 'tinted' | 'plain' | 'destructive' | 'destructiveTi
 const KIND_COLORS: Record<ButtonKind, { label: ColorRole; background?: ColorRole }> = {
   filled: { label: 'onBrand', background: 'brand' },
   tinted: { label: 'brand', background: 'brandTint' },
-  plain: { label: 'quietInk' },
+  plain: { label: 'secondaryText' },
   destructive: { label: 'onBrand', background: 'red' },
   destructiveTinted: { label: 'red', background: 'redTint' },
 };

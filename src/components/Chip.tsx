@@ -24,7 +24,11 @@ export function Chip({ label, spokenLabel, isSelected, style, onPress }: ChipPro
       onPress={onPress}
       style={[styles.pill, isSelected && styles.selected, style]}
     >
-      <Typography variant="label" color={isSelected ? 'onBrand' : 'quietInk'} style={styles.label}>
+      <Typography
+        variant="label"
+        color={isSelected ? 'onBrand' : 'secondaryText'}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </Touchable>

@@ -27,7 +27,7 @@ export function EmptyState({
       <Typography role="heading" aria-level={headingLevel} variant="heading" style={styles.text}>
         {title}
       </Typography>
-      <Typography color="quietInk" style={styles.text}>
+      <Typography color="secondaryText" style={styles.text}>
         {message}
       </Typography>
       {action && <Button {...action} style={styles.action} />}

@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from assistive technology. */
-export function Icon({ name, size = 22, color = 'ink' }: IconProps): ReactElement {
+export function Icon({ name, size = 22, color = 'primaryText' }: IconProps): ReactElement {
   return <Ionicons aria-hidden name={name} size={size} color={usePalette()[color]} />;
 }

@@ -20,7 +20,7 @@ export function IconButton({
   const styles = useThemedStyles();
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.square, styles[kind]]}>
-      <Icon name={icon} color={kind === 'filled' ? 'onBrand' : 'ink'} />
+      <Icon name={icon} color={kind === 'filled' ? 'onBrand' : 'primaryText'} />
     </Touchable>
   );
 }

@@ -31,7 +31,7 @@ export function Input({
   return createElement(useContext(InputComponentContext), {
     ...accessibilityProps,
     autoComplete: 'off',
-    placeholderTextColor: palette.quietInk,
+    placeholderTextColor: palette.secondaryText,
     ...inputProps,
     style: [
       styles.input,
@@ -49,11 +49,11 @@ const useThemedStyles = createThemedStyles((palette) => ({
     paddingVertical: SPACE.small,
     fontFamily: FONT_FAMILIES.regular,
     fontSize: 16,
-    color: palette.ink,
+    color: palette.primaryText,
     backgroundColor: palette.card,
     borderRadius: CORNER.control,
     borderWidth: 1,
-    borderColor: palette.quietInk,
+    borderColor: palette.secondaryText,
   },
   multiline: { minHeight: 96, paddingTop: SPACE.medium, textAlignVertical: 'top' },
   invalid: { borderColor: palette.red },

@@ -18,7 +18,7 @@ export interface TextFieldProps extends Omit<InputProps, 'isInvalid'> {
 function CharacterCounter({ text, limit }: { text: string; limit: number }): ReactElement {
   const characterCount = countCharacters(text);
   return (
-    <Typography variant="small" color={characterCount > limit ? 'red' : 'quietInk'}>
+    <Typography variant="small" color={characterCount > limit ? 'red' : 'secondaryText'}>
       {`${formatInteger(characterCount)} / ${formatInteger(limit)}`}
     </Typography>
   );

@@ -53,11 +53,16 @@ const useThemedStyles = createThemedStyles((palette) => ({
     padding: SPACE.tiny,
     borderRadius: CORNER.round,
     borderWidth: 1,
-    borderColor: palette.quietInk,
+    borderColor: palette.secondaryText,
     backgroundColor: palette.fill,
   },
   trackOn: { alignItems: 'flex-end', borderColor: palette.brand, backgroundColor: palette.brand },
-  thumb: { width: 20, height: 20, borderRadius: CORNER.round, backgroundColor: palette.quietInk },
+  thumb: {
+    width: 20,
+    height: 20,
+    borderRadius: CORNER.round,
+    backgroundColor: palette.secondaryText,
+  },
   thumbOn: { backgroundColor: palette.onBrand },
   disabled: { opacity: 0.4 },
 }));

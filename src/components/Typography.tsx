@@ -17,7 +17,7 @@ export interface TypographyProps extends TextProps {
 
 export function Typography({
   variant = 'body',
-  color = variant === 'small' || variant === 'section' ? 'quietInk' : 'ink',
+  color = variant === 'small' || variant === 'section' ? 'secondaryText' : 'primaryText',
   style,
   ...textProps
 }: TypographyProps): ReactElement {

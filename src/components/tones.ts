@@ -3,7 +3,7 @@ import type { ColorRole } from './theme';
 /** Text and background pairs, each with a contrast ratio of at least 4.5. */
 export const TONES = {
   brand: { text: 'brand', background: 'brandTint' },
-  neutral: { text: 'quietInk', background: 'fill' },
+  neutral: { text: 'secondaryText', background: 'fill' },
   positive: { text: 'green', background: 'greenTint' },
   caution: { text: 'amber', background: 'amberTint' },
   error: { text: 'red', background: 'redTint' },

@@ -1,6 +1,6 @@
 import { LOOP_SECONDS, type Curve } from './signal';
 
-export function interpolate(start: number, end: number, fraction: number): number {
+export function interpolateValue(start: number, end: number, fraction: number): number {
   return start + (end - start) * fraction;
 }
 
@@ -39,7 +39,7 @@ export function createPeriodicCurve(values: readonly number[]): Curve {
     const index = Math.floor(position);
     const start = values[index % values.length]!;
     const end = values[(index + 1) % values.length]!;
-    return interpolate(start, end, easeInOut(position - index));
+    return interpolateValue(start, end, easeInOut(position - index));
   };
 }
 

@@ -57,7 +57,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
   }
 
   /** Leaves the editor if `action` succeeds. Otherwise returns the message to show. */
-  async function leaveAfter(action: ActionResult<unknown>): Promise<string | null> {
+  async function closeEditorOnSuccess(action: ActionResult<unknown>): Promise<string | null> {
     const result = await action;
     if (result.ok) {
       disableDiscardGuard();
@@ -67,7 +67,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
   }
 
   const handleSave = handleSubmit(async (values) => {
-    setSaveFailure(await leaveAfter(saveEntry(getContent(values))));
+    setSaveFailure(await closeEditorOnSuccess(saveEntry(getContent(values))));
   });
 
   function confirmDiscard(): void {
@@ -80,7 +80,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
             : `“${getExcerpt(getValues('body'), MAX_QUOTE_LENGTH)}” is not kept.`
         }
         confirmLabel="Discard"
-        onConfirm={() => leaveAfter(discardDraft(id))}
+        onConfirm={() => closeEditorOnSuccess(discardDraft(id))}
       />,
     );
   }
@@ -91,7 +91,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
         title="Delete this entry?"
         consequence={`“${getExcerpt(entry.body, MAX_QUOTE_LENGTH)}” is removed from your journal.`}
         confirmLabel="Delete"
-        onConfirm={() => leaveAfter(deleteEntry(id))}
+        onConfirm={() => closeEditorOnSuccess(deleteEntry(id))}
       />,
     );
   }

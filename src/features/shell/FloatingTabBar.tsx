@@ -30,7 +30,7 @@ export function FloatingTabBar({
     <View role="tablist" style={[styles.bar, { bottom: insets.bottom + TAB_BAR_MARGIN }]}>
       {TABS.map(({ routeName, label, icon, selectedIcon }) => {
         const isSelected = state.routes[state.index]?.name === routeName;
-        const color = isSelected ? 'brand' : 'quietInk';
+        const color = isSelected ? 'brand' : 'secondaryText';
         return (
           <Touchable
             key={routeName}

@@ -26,7 +26,7 @@ export function MoonCard({ now }: { now: Timestamp }): ReactElement {
         <Typography variant="heading" color="onHero" style={layout.centerText}>
           {phase.name}
         </Typography>
-        <Typography variant="small" color="onHeroQuiet" style={layout.centerText}>
+        <Typography variant="small" color="onHeroSecondary" style={layout.centerText}>
           {`${Math.round(phase.illumination * 100)}% illuminated`}
         </Typography>
       </View>

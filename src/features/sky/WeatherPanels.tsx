@@ -41,7 +41,7 @@ export function WeatherPanels({ now }: { now: Timestamp }): ReactElement {
 
   if (!weather) {
     const message = (
-      <Typography color="quietInk">{isUnreachable ? 'Needs internet' : 'Loading…'}</Typography>
+      <Typography color="secondaryText">{isUnreachable ? 'Needs internet' : 'Loading…'}</Typography>
     );
     return (
       <>

@@ -24,7 +24,7 @@ interface SleepCountdownProps {
 function Readout({ caption, value }: ReadoutProps): ReactElement {
   return (
     <View style={layout.shrink}>
-      <Typography variant="small" color="onHeroQuiet">
+      <Typography variant="small" color="onHeroSecondary">
         {caption}
       </Typography>
       <Typography variant="display" color="onHero">
@@ -76,7 +76,7 @@ export function PlayerCard(): ReactElement {
         <IconBadge
           name={isPlaying ? 'pause' : 'play'}
           size={64}
-          color="heroInk"
+          color="heroIcon"
           background="onHero"
         />
       </Touchable>

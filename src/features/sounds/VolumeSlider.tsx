@@ -12,18 +12,18 @@ const KEYBOARD_STEP_PERCENT = 5;
 
 /** The browser slider has no keyboard control or spoken value of its own. */
 function getBrowserProps(percent: number, setPercent: (percent: number) => void): object {
-  const increase = (): void => setPercent(percent + KEYBOARD_STEP_PERCENT);
-  const decrease = (): void => setPercent(percent - KEYBOARD_STEP_PERCENT);
+  const increaseVolume = (): void => setPercent(percent + KEYBOARD_STEP_PERCENT);
+  const decreaseVolume = (): void => setPercent(percent - KEYBOARD_STEP_PERCENT);
   return {
     tabIndex: 0,
     'aria-valuemin': 0,
     'aria-valuemax': 100,
     'aria-valuenow': percent,
     ...getKeyboardProps({
-      ArrowRight: increase,
-      ArrowUp: increase,
-      ArrowLeft: decrease,
-      ArrowDown: decrease,
+      ArrowRight: increaseVolume,
+      ArrowUp: increaseVolume,
+      ArrowLeft: decreaseVolume,
+      ArrowDown: decreaseVolume,
       Home: () => setPercent(0),
       End: () => setPercent(100),
     }),
@@ -38,7 +38,7 @@ export function VolumeSlider(): ReactElement {
 
   return (
     <View style={layout.row}>
-      <Icon name="volume-low-outline" color="quietInk" />
+      <Icon name="volume-low-outline" color="secondaryText" />
       <Slider
         {...(Platform.OS === 'web' && getBrowserProps(percent, setPercent))}
         accessibilityLabel="Volume"
@@ -52,7 +52,7 @@ export function VolumeSlider(): ReactElement {
         thumbTintColor={palette.brand}
         style={styles.slider}
       />
-      <Icon name="volume-high-outline" color="quietInk" />
+      <Icon name="volume-high-outline" color="secondaryText" />
     </View>
   );
 }

@@ -61,7 +61,7 @@ export function DayGrid(props: DayGridProps): ReactElement {
   function getNumberColor(day: number): string {
     if (isSolid(day)) return palette.onBrand;
     if (day === currentDay) return palette.brand;
-    return day === bestDay ? palette.amber : palette.quietInk;
+    return day === bestDay ? palette.amber : palette.secondaryText;
   }
 
   return (

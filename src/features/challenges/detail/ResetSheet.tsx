@@ -23,7 +23,7 @@ const MAX_REASON_CHIPS = 3;
 const MAX_CHIP_LENGTH = 32;
 
 interface ResetSheetProps extends ChallengeProps {
-  /** The opener keeps the typed reason, so that a stray tap on the backdrop does not lose it. */
+  /** The opener keeps the typed reason, so that closing the sheet does not discard it. */
   initialReason: string;
   onReasonChange: (text: string) => void;
 }

@@ -33,7 +33,7 @@ export function ResultHero({ challenge, endedAt }: ResultHeroProps): ReactElemen
         <Typography color="onHero">{describeResult({ challenge, endedAt })}</Typography>
       </View>
       <LiveProgress challenge={challenge} color="onHero" trackColor="heroTrack" />
-      <Typography variant="small" color="onHeroQuiet">
+      <Typography variant="small" color="onHeroSecondary">
         {`Ended ${formatWeekdayDateTime(endedAt, today)}`}
       </Typography>
     </HeroCard>

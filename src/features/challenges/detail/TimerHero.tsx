@@ -36,7 +36,10 @@ export function TimerHero({ challenge }: ChallengeProps): ReactElement {
         <Typography variant="heading" color="onHero" style={layout.shrink}>
           {`Day ${currentDay} of ${challenge.durationDays}`}
         </Typography>
-        <Typography variant="small" color="onHeroQuiet">{`${nextEvent} in ${timeLeft}`}</Typography>
+        <Typography
+          variant="small"
+          color="onHeroSecondary"
+        >{`${nextEvent} in ${timeLeft}`}</Typography>
       </View>
       <View accessible role="timer" aria-label={`Kept for ${spokenTime}`} style={layout.splitRow}>
         {TIMER_UNITS.map((unit) => (
@@ -47,14 +50,14 @@ export function TimerHero({ challenge }: ChallengeProps): ReactElement {
             <Typography variant="display" color="onHero">
               <TimerDigits challenge={challenge} unit={unit} />
             </Typography>
-            <Typography variant="small" color="onHeroQuiet">
+            <Typography variant="small" color="onHeroSecondary">
               {unit === 'days' && streakDays === 1 ? 'day' : UNIT_LABELS[unit]}
             </Typography>
           </View>
         ))}
       </View>
       <LiveProgress challenge={challenge} color="onHero" trackColor="heroTrack" />
-      <Typography variant="small" color="onHeroQuiet">
+      <Typography variant="small" color="onHeroSecondary">
         {`Ends ${formatWeekdayDateTime(getCompletionTime(challenge), today)}`}
       </Typography>
     </HeroCard>

@@ -23,7 +23,7 @@ export function CategoryPicker({ value, onChange }: CategoryPickerProps): ReactE
         {CATEGORIES.map((category) => {
           const { label, icon } = CATEGORY_PRESENTATION[category];
           const isSelected = category === value;
-          const color = isSelected ? 'onBrand' : 'ink';
+          const color = isSelected ? 'onBrand' : 'primaryText';
           return (
             <Touchable
               key={category}

@@ -23,7 +23,7 @@ const SUFFIXES = {
 };
 
 function getFieldStyle(relativeWidth: number): TextStyle {
-  // A set width spares a browser from measuring the whole card again on each tick.
+  // A fixed width stops a browser from measuring the whole card again on each tick.
   if (Platform.OS === 'web') return { width: `${relativeWidth}em` as DimensionValue };
   // A phone's bold-text setting can widen the digits, so there the field may grow.
   return { minWidth: relativeWidth * TIMER_FONT_SIZE * PixelRatio.getFontScale() };

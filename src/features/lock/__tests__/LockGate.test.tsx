@@ -36,7 +36,7 @@ it('opens the linked screen after Unlock', async () => {
   expect(screen.getByRole('heading', { name: 'Private title' })).toBeVisible();
 });
 
-it('stays shut on the system Back', async () => {
+it('stays locked on the system Back', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await openAndCancelPrompt();
   const [, handleBack] = addEventListener.mock.lastCall;
@@ -61,7 +61,7 @@ it('covers the app switcher', async () => {
   expect(lock.setAppSwitcherCovered).toHaveBeenLastCalledWith(true);
 });
 
-it('shuts as soon as the app enters the background', async () => {
+it('locks as soon as the app enters the background', async () => {
   await setInBackground(await renderApp(records), true);
   expect(screen.getByText('Private title', { includeHiddenElements: true })).not.toBeVisible();
   expect(getButton('Unlock')).toBeVisible();
@@ -98,7 +98,7 @@ describe("a prompt that sends the app to the background, as Android's PIN screen
     return services;
   }
 
-  it('does not shut the gate again after a success', async () => {
+  it('does not lock again after a success', async () => {
     await answerPinScreen(true);
     expect(queryButton('Unlock')).toBeNull();
   });

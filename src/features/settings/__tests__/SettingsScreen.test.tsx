@@ -28,7 +28,7 @@ it('keeps the dark theme after a restart', async () => {
   const services = await renderApp({ url: '/settings' });
   await chooseRadio('Dark');
   await restartApp(services);
-  expect(screen.getByText('No commitments yet')).toHaveStyle({ color: PALETTES.dark.ink });
+  expect(screen.getByText('No commitments yet')).toHaveStyle({ color: PALETTES.dark.primaryText });
 });
 
 it('keeps the previous setting and shows an error when the write fails', async () => {
