@@ -43,8 +43,8 @@ export interface JournalState extends JournalData {
 
 const UNLOADED: JournalData = { loadStatus: 'idle', entries: [], drafts: [], unreadableCount: 0 };
 
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
 }
 
 export function createJournalStore(
@@ -65,7 +65,7 @@ export function createJournalStore(
     async function loadEntries(reader: JournalReader, loadId: number): Promise<void> {
       let offset = 0;
       while (offset < reader.entryCount) {
-        if (offset > 0) await yieldToEventLoop();
+        if (offset > 0) await waitForPaint();
         const batchSize = offset === 0 ? FIRST_BATCH_SIZE : BATCH_SIZE;
         const batch = await reader.readEntries(offset, batchSize);
         offset += batchSize;
