@@ -13,6 +13,7 @@ const formatterCache = new Map<string, Intl.DateTimeFormat>();
 
 function applyFormat(formatName: keyof typeof FORMAT_OPTIONS, timestamp: Timestamp): string {
   // A formatter keeps the zone it was created in, so the key includes the current UTC offset.
+  // Hermes caches that offset until the process restarts, so only a browser sees a zone change.
   const cacheKey = `${formatName}:${new Date().getTimezoneOffset()}`;
   const formatter =
     formatterCache.get(cacheKey) ?? new Intl.DateTimeFormat(undefined, FORMAT_OPTIONS[formatName]);

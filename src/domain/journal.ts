@@ -42,18 +42,27 @@ export function locateEntry(challenge: Challenge, createdAt: Timestamp): EntryPo
   return { attemptNumber: attempt.number, dayNumber: getDayNumber(challenge, attempt, createdAt) };
 }
 
+/** Returns those of `notes` that were written during `attempt`. */
+export function listAttemptNotes(
+  challenge: Challenge,
+  attempt: Attempt,
+  notes: readonly JournalEntry[],
+): JournalEntry[] {
+  // The first filter keeps locateEntry from scanning every attempt for every note.
+  return notes
+    .filter((note) => containsTime(challenge, attempt, note.createdAt))
+    .filter((note) => locateEntry(challenge, note.createdAt)?.attemptNumber === attempt.number);
+}
+
 /** Returns the day number of each of `notes` that was written during `attempt`. */
 export function listNoteDays(
   challenge: Challenge,
   attempt: Attempt,
   notes: readonly JournalEntry[],
 ): number[] {
-  // The first filter keeps locateEntry from scanning every attempt for every note.
-  return notes
-    .filter((note) => containsTime(challenge, attempt, note.createdAt))
-    .flatMap((note) => locateEntry(challenge, note.createdAt) ?? [])
-    .filter((position) => position.attemptNumber === attempt.number)
-    .map((position) => position.dayNumber);
+  return listAttemptNotes(challenge, attempt, notes).map((note) =>
+    getDayNumber(challenge, attempt, note.createdAt),
+  );
 }
 
 /** Omits drafts equal to their saved entry, which remain if the app stops in the middle of a save. */

@@ -1,23 +1,24 @@
 import { groupItems } from '@/core/collections';
 import { getComparisonKey } from '@/core/text';
 import type { Timestamp } from '@/core/time';
-import type { Attempt, Challenge } from './challenge';
+import type { Challenge } from './challenge';
 import { getAttemptLength } from './streak';
-
-function sumLengths(challenge: Challenge, attempts: Attempt[], now: Timestamp): number {
-  return attempts.reduce((sum, attempt) => sum + getAttemptLength(challenge, attempt, now), 0);
-}
 
 /** Returns the exact milliseconds kept over all attempts, including the running one. */
 export function getTotalLength(challenge: Challenge, now: Timestamp): number {
-  return sumLengths(challenge, challenge.attempts, now);
+  return challenge.attempts.reduce(
+    (sum, attempt) => sum + getAttemptLength(challenge, attempt, now),
+    0,
+  );
 }
 
 /** Returns the mean milliseconds of ended attempts, or null if none has ended. */
-export function getAverageLength(challenge: Challenge, now: Timestamp): number | null {
-  const endedAttempts = challenge.attempts.filter((attempt) => attempt.endedAt !== null);
-  if (endedAttempts.length === 0) return null;
-  return sumLengths(challenge, endedAttempts, now) / endedAttempts.length;
+export function getAverageLength(challenge: Challenge): number | null {
+  const lengths = challenge.attempts.flatMap((attempt) =>
+    attempt.endedAt === null ? [] : getAttemptLength(challenge, attempt, attempt.endedAt),
+  );
+  if (lengths.length === 0) return null;
+  return lengths.reduce((sum, length) => sum + length) / lengths.length;
 }
 
 /** Returns the most days reached before the latest attempt. */

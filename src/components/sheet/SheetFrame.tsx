@@ -24,7 +24,10 @@ import { layout } from '../layout';
 import { SHEET_TITLE_ID, useSheet } from './sheetContext';
 import { useDialogFocus } from './useDialogFocus';
 
-/** Taps are ignored for this long after opening, so the second tap of a double tap does nothing. */
+/**
+ * Taps anywhere are ignored for this long after opening. DoubleTapGuard is not enough before an
+ * irreversible action: it covers one position, and can expire before a slow sheet has mounted.
+ */
 const TAP_GUARD_MS = 500;
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 // BottomSheetTextInput throws on blur in a browser.

@@ -28,11 +28,11 @@ describe('getTotalLength', () => {
 describe('getAverageLength', () => {
   it('excludes the running attempt', () => {
     const challenge = addBreak(addBreak(buildChallenge(), 4 * HOUR_MS), 10 * HOUR_MS);
-    expect(getAverageLength(challenge, START_TIME + 20 * DAY_MS)).toBe(7 * HOUR_MS);
+    expect(getAverageLength(challenge)).toBe(7 * HOUR_MS);
   });
 
   it('is null before any attempt has ended', () => {
-    expect(getAverageLength(buildChallenge(), START_TIME + DAY_MS)).toBeNull();
+    expect(getAverageLength(buildChallenge())).toBeNull();
   });
 });
 

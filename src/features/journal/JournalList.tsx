@@ -9,7 +9,8 @@ import { LoadFailure } from '@/components/LoadFailure';
 import { LoadingIndicator } from '@/components/LoadingIndicator';
 import type { ScreenHeaderProps } from '@/components/ScreenHeader';
 import { UnreadableNotice } from '@/components/UnreadableNotice';
-import { listUnsavedDrafts, locateEntry } from '@/domain/journal';
+import type { Attempt } from '@/domain/challenge';
+import { listAttemptNotes, listUnsavedDrafts } from '@/domain/journal';
 import { useJournalLoad } from '@/hooks/useJournalLoad';
 import { useToday } from '@/hooks/useTick';
 import { useChallenges, useJournal } from '@/state/storeHooks';
@@ -21,7 +22,7 @@ interface JournalListProps {
   header: ScreenHeaderProps;
   filter: JournalFilter;
   /** Narrows a challenge filter to the entries written during one attempt. */
-  attemptNumber?: number;
+  attempt?: Attempt;
   onFilterChange: (filter: JournalFilter) => void;
 }
 
@@ -38,7 +39,7 @@ function DraftCards({ filter }: Pick<JournalListProps, 'filter'>): ReactElement[
 export function JournalList({
   header,
   filter,
-  attemptNumber,
+  attempt,
   onFilterChange,
 }: JournalListProps): ReactElement {
   const today = useToday();
@@ -50,15 +51,12 @@ export function JournalList({
 
   const visibleEntries = useMemo(() => {
     const matching = entries.filter((entry) => matchesFilter(entry, filter));
-    if (!challenge || attemptNumber === undefined) return matching;
-    return matching.filter(
-      (entry) => locateEntry(challenge, entry.createdAt)?.attemptNumber === attemptNumber,
-    );
-  }, [entries, filter, challenge, attemptNumber]);
+    return challenge && attempt ? listAttemptNotes(challenge, attempt, matching) : matching;
+  }, [entries, filter, challenge, attempt]);
 
   function openNewEntry(): void {
     // A new entry cannot belong to an earlier attempt, so the list widens to show it.
-    if (attemptNumber !== undefined) onFilterChange(filter);
+    if (attempt) onFilterChange(filter);
     router.navigate(`/entry/new?filter=${filter}`);
   }
 

@@ -27,7 +27,7 @@ export function NotesScreen(): ReactElement {
         hasBackButton: true,
       }}
       filter={chosenFilter ?? challenge.id}
-      attemptNumber={isRouteFilter ? attempt?.number : undefined}
+      attempt={isRouteFilter ? attempt : undefined}
       onFilterChange={setChosenFilter}
     />
   );

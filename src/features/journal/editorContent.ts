@@ -1,4 +1,9 @@
-import type { Draft, EntryContent, JournalEntry } from '@/domain/journal';
+import {
+  listUnsavedDrafts,
+  type Draft,
+  type EntryContent,
+  type JournalEntry,
+} from '@/domain/journal';
 import { getFilterChallengeId, matchesFilter, type JournalFilter } from './journalFilter';
 
 interface Journal {
@@ -28,9 +33,9 @@ export function findNewContent(
   filter: JournalFilter,
   newId: string,
 ): EditorContent {
-  const [latestDraft] = drafts
-    .filter((draft) => matchesFilter(draft, filter) && !entries.some(({ id }) => id === draft.id))
-    .sort((first, second) => second.updatedAt - first.updatedAt);
+  const latestDraft = listUnsavedDrafts(drafts, entries).find(
+    (draft) => matchesFilter(draft, filter) && !entries.some(({ id }) => id === draft.id),
+  );
   const blankContent = { id: newId, challengeId: getFilterChallengeId(filter), body: '' };
   return { initialContent: latestDraft ?? blankContent };
 }

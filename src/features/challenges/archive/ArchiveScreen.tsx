@@ -4,7 +4,7 @@ import { ListScreen } from '@/components/ListScreen';
 import { Typography } from '@/components/Typography';
 import { removeById } from '@/core/collections';
 import { listPastChallenges, type Attempt, type Challenge } from '@/domain/challenge';
-import { listNoteDays } from '@/domain/journal';
+import { listAttemptNotes } from '@/domain/journal';
 import { useToday } from '@/hooks/useTick';
 import { useChallenges } from '@/state/storeHooks';
 import { ChallengeLoader, type ChallengeProps } from '../ChallengeLoader';
@@ -40,7 +40,7 @@ const ChallengeArchive = memo(function ChallengeArchive({
   function renderRow({ item }: ListRenderItemInfo<ArchiveRow>): ReactElement {
     switch (item.kind) {
       case 'attempt': {
-        const noteCount = listNoteDays(challenge, item.attempt, notes ?? []).length;
+        const noteCount = listAttemptNotes(challenge, item.attempt, notes ?? []).length;
         return (
           <AttemptCard
             challenge={challenge}

@@ -11,7 +11,7 @@ import { StatisticsCard } from '../StatisticsCard';
 export function ArchiveStatistics({ challenge }: ChallengeProps): ReactElement {
   const totalMs = useTick((now) => truncateToUnit(getTotalLength(challenge, now), MINUTE_MS));
   const longestDays = useTick((now) => getLongestStreak(challenge, now));
-  const averageMs = useTick((now) => getAverageLength(challenge, now));
+  const averageMs = getAverageLength(challenge);
   const totalDays = countWholeDays(totalMs);
 
   return (
