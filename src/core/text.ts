@@ -15,8 +15,9 @@ export function countCharacters(text: string): number {
   return trimmedText.length - surrogatePairCount;
 }
 
-export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
+export function exceedsUtf8Bytes(text: string, maxByteCount: number): boolean {
+  // A UTF-16 unit takes at most 3 bytes of UTF-8, so short text needs no encoding.
+  return text.length * 3 > maxByteCount && new TextEncoder().encode(text).length > maxByteCount;
 }
 
 export function isBlank(text: string): boolean {

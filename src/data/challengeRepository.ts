@@ -1,5 +1,5 @@
 import { createFailure, createSuccess, type Result } from '@/core/result';
-import { countUtf8Bytes } from '@/core/text';
+import { exceedsUtf8Bytes } from '@/core/text';
 import type { Challenge } from '@/domain/challenge';
 import { challengeSchema } from './challengeSchema';
 import { CHALLENGE_PREFIX, filterKeys, getChallengeKey } from './keys';
@@ -36,16 +36,12 @@ function countHistoryTexts(challenge: Challenge): number {
 
 /** Only attempts, reasons and rule changes grow a record without bound, so only they are refused. */
 function findSizeError(stored: Challenge, updated: Challenge, json: string): SizeError | null {
-  const byteCount = countUtf8Bytes(json);
-  if (byteCount > MAX_BYTES_FOR_NEW_ATTEMPT && updated.attempts.length > stored.attempts.length) {
+  const addsAttempt = updated.attempts.length > stored.attempts.length;
+  const addsText = countHistoryTexts(updated) > countHistoryTexts(stored);
+  if (addsAttempt && exceedsUtf8Bytes(json, MAX_BYTES_FOR_NEW_ATTEMPT)) {
     return 'attempt-limit-reached';
   }
-  if (
-    byteCount > MAX_BYTES_FOR_NEW_TEXT &&
-    countHistoryTexts(updated) > countHistoryTexts(stored)
-  ) {
-    return 'text-limit-reached';
-  }
+  if (addsText && exceedsUtf8Bytes(json, MAX_BYTES_FOR_NEW_TEXT)) return 'text-limit-reached';
   return null;
 }
 

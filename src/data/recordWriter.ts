@@ -1,4 +1,4 @@
-import { countUtf8Bytes } from '@/core/text';
+import { exceedsUtf8Bytes } from '@/core/text';
 import type { KeyValueStorage } from './keyValueStorage';
 import { encodeRecord } from './recordCodec';
 
@@ -15,8 +15,7 @@ export async function writeRecord(
   json: string,
   previousRecord: object | null,
 ): Promise<void> {
-  // A UTF-16 unit takes at most 3 bytes of UTF-8, so a short record needs no counting.
-  if (json.length * 3 > MAX_RECORD_BYTES && countUtf8Bytes(json) > MAX_RECORD_BYTES) {
+  if (exceedsUtf8Bytes(json, MAX_RECORD_BYTES)) {
     throw new RangeError(`json exceeds MAX_RECORD_BYTES (${MAX_RECORD_BYTES})`);
   }
   try {

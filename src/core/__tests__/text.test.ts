@@ -1,4 +1,11 @@
-import { countCharacters, formatCount, getComparisonKey, getExcerpt, isBlank } from '../text';
+import {
+  countCharacters,
+  exceedsUtf8Bytes,
+  formatCount,
+  getComparisonKey,
+  getExcerpt,
+  isBlank,
+} from '../text';
 
 describe('countCharacters', () => {
   it('counts an emoji as one character', () => {
@@ -7,6 +14,20 @@ describe('countCharacters', () => {
 
   it('ignores surrounding whitespace', () => {
     expect(countCharacters('  a b\n')).toBe(3);
+  });
+});
+
+describe.each([
+  ['abc', 3],
+  ['日本語', 9],
+  ['😀', 4],
+])('exceedsUtf8Bytes for %s', (text, byteCount) => {
+  it(`is false at a limit of ${byteCount}`, () => {
+    expect(exceedsUtf8Bytes(text, byteCount)).toBe(false);
+  });
+
+  it('is true at one byte less', () => {
+    expect(exceedsUtf8Bytes(text, byteCount - 1)).toBe(true);
   });
 });
 
