@@ -1,11 +1,33 @@
 import NetInfo from '@react-native-community/netinfo';
 import { createDeviceNetwork } from '../network';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), refresh: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({
+  configure: jest.fn(),
+  refresh: jest.fn(async () => ({ isConnected: true })),
+  addEventListener: jest.fn(),
+}));
 
-it('turns off reachability polling', () => {
-  createDeviceNetwork();
+beforeEach(() => jest.clearAllMocks());
+
+it('turns off reachability polling', async () => {
+  await createDeviceNetwork().isOffline();
   expect(NetInfo.configure.mock.lastCall[0].reachabilityShouldRun()).toBe(false);
+});
+
+it.each([
+  ['isOffline', 'refresh'],
+  ['subscribeToOnline', 'addEventListener'],
+])('configures NetInfo before %s calls %s', async (methodName, libraryMethodName) => {
+  await createDeviceNetwork()[methodName](jest.fn());
+  const [configureOrder] = NetInfo.configure.mock.invocationCallOrder;
+  expect(configureOrder).toBeLessThan(NetInfo[libraryMethodName].mock.invocationCallOrder[0]);
+});
+
+it('configures NetInfo once, so that listeners survive', async () => {
+  const network = createDeviceNetwork();
+  network.subscribeToOnline(jest.fn());
+  await network.isOffline();
+  expect(NetInfo.configure).toHaveBeenCalledTimes(1);
 });
 
 it.each([
