@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT_FAMILIES } from './fonts';
 import type { ColorRole } from './theme';
-import { usePalette } from './themeContext';
+import { createThemedStyles } from './themeContext';
 
 export const TIMER_FONT_SIZE = 22;
 
@@ -21,15 +21,19 @@ export function Typography({
   style,
   ...textProps
 }: TypographyProps): ReactElement {
-  const palette = usePalette();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
-      style={[variants[variant], { color: palette[color] }, style]}
+      style={[variants[variant], colorStyles[color], style]}
     />
   );
 }
+
+const useColorStyles = createThemedStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([role, color]) => [role, { color }])),
+);
 
 const variants = StyleSheet.create({
   display: { fontFamily: FONT_FAMILIES.light, fontSize: 46, lineHeight: 54 },

@@ -8,15 +8,13 @@ export function usePalette(): Palette {
   return PALETTES[useContext(ColorSchemeContext)];
 }
 
-/** Returns a hook that gives the style sheet built for the current colour scheme. */
+/** Returns a hook that gives the current colour scheme's style sheet, built on first use. */
 export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (palette: Palette) => Styles,
 ): () => Styles {
-  const styleSheets = {
-    light: StyleSheet.create(buildStyles(PALETTES.light)),
-    dark: StyleSheet.create(buildStyles(PALETTES.dark)),
-  };
+  const styleSheets: Partial<Record<ColorScheme, Styles>> = {};
   return function useThemedStyles() {
-    return styleSheets[useContext(ColorSchemeContext)];
+    const scheme = useContext(ColorSchemeContext);
+    return (styleSheets[scheme] ??= StyleSheet.create(buildStyles(PALETTES[scheme])));
   };
 }
