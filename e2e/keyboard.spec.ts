@@ -68,3 +68,10 @@ test('all data can be erased', async ({ page }) => {
   await activateControl(page, getButton(page, 'Erase'));
   await expect(getText(page, 'No commitments yet')).toBeVisible();
 });
+
+test('the Tab key skips the screen of another tab', async ({ page }) => {
+  await page.getByRole('tab', { name: 'Journal' }).click();
+  await getButton(page, 'New entry').focus();
+  await page.keyboard.press('Shift+Tab');
+  await expect(page.locator('[aria-hidden="true"] :focus')).toHaveCount(0);
+});

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { getRadio } from './support/actions';
+import { getButton, getRadio } from './support/actions';
 import { test } from './support/fixtures';
 
 const DARK_TEXT_COLOR = 'rgb(228, 238, 238)';
@@ -8,6 +8,13 @@ test('System follows the device', async ({ page }) => {
   await page.goto('/');
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect(page.getByRole('heading', { level: 1 })).toHaveCSS('color', DARK_TEXT_COLOR);
+});
+
+test('a new theme reaches the screen behind Settings', async ({ page }) => {
+  await page.goto('/');
+  await getButton(page, 'Settings').click();
+  await getRadio(page, 'Dark').click();
+  await expect(page.getByText('No commitments yet')).toHaveCSS('color', DARK_TEXT_COLOR);
 });
 
 test.describe('Dark on a light device', () => {

@@ -8,8 +8,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeferredWhileUnfocused } from '@/hooks/useDeferredWhileUnfocused';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { MAX_COLUMN_WIDTH, SPACE, TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from './theme';
+import { ColorSchemeContext } from './themeContext';
 
 export const HasTabBarContext = createContext(false);
 
@@ -34,7 +36,8 @@ export function useContentWidth(): number {
 export function Screen({ pageTitle, children }: ScreenProps): ReactElement {
   usePageTitle(pageTitle);
   const paddingTop = useSafeAreaInsets().top;
-  // In a browser an unfocused tab stays in the page, where the Tab key would reach it.
+  const colorScheme = useDeferredWhileUnfocused(useContext(ColorSchemeContext));
+  // In a browser an unfocused tab stays in the page, where layout and the Tab key would reach it.
   const isHidden = !useIsFocused() && Platform.OS === 'web';
 
   return (
@@ -43,9 +46,12 @@ export function Screen({ pageTitle, children }: ScreenProps): ReactElement {
       behavior="padding"
       style={[styles.screen, { paddingTop }, isHidden && styles.hidden]}
     >
-      {children}
+      <ColorSchemeContext value={colorScheme}>{children}</ColorSchemeContext>
     </KeyboardAvoidingView>
   );
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, hidden: { visibility: 'hidden' } });
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  hidden: { contentVisibility: 'hidden' } as ViewStyle,
+});
