@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import {
@@ -13,10 +13,46 @@ import { createThemedStyles } from '@/components/themeContext';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { TABS } from './tabs';
+import { TABS, type TabDefinition } from './tabs';
 
 /** Four labels share one line, so they scale less than other text, as in the system's tab bars. */
 const MAX_LABEL_SCALE = 1.2;
+
+interface TabButtonProps extends TabDefinition, Pick<BottomTabBarProps, 'navigation'> {
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({
+  routeName,
+  label,
+  icon,
+  selectedIcon,
+  isSelected,
+  navigation,
+}: TabButtonProps): ReactElement {
+  const styles = useThemedStyles();
+  const color = isSelected ? 'brand' : 'secondaryText';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => navigation.navigate(routeName)}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon name={isSelected ? selectedIcon : icon} color={color} />
+      <Typography
+        variant="tab"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
+        {label}
+      </Typography>
+    </Touchable>
+  );
+});
 
 export function FloatingTabBar({
   state,
@@ -28,31 +64,14 @@ export function FloatingTabBar({
 
   return (
     <View role="tablist" style={[styles.bar, { bottom: insets.bottom + TAB_BAR_MARGIN }]}>
-      {TABS.map(({ routeName, label, icon, selectedIcon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
-        const color = isSelected ? 'brand' : 'secondaryText';
-        return (
-          <Touchable
-            key={routeName}
-            role="tab"
-            aria-selected={isSelected}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => navigation.navigate(routeName)}
-            style={[styles.tab, isSelected && styles.selectedTab]}
-          >
-            <Icon name={isSelected ? selectedIcon : icon} color={color} />
-            <Typography
-              variant="tab"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
-            >
-              {label}
-            </Typography>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.routeName}
+          {...tab}
+          isSelected={state.routes[state.index]?.name === tab.routeName}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -1,14 +1,20 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { HasTabBarContext } from '@/components/Screen';
+import { usePreload } from '@/hooks/usePreload';
 import { FloatingTabBar } from './FloatingTabBar';
+import { PrerenderedTab } from './PrerenderedTab';
 import { TABS } from './tabs';
 
 export function TabsLayout(): ReactElement {
+  const [isLazy, setIsLazy] = useState(true);
+  usePreload(() => setIsLazy(false));
+
   return (
     <HasTabBarContext value={true}>
       <Tabs
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, lazy: isLazy }}
+        screenLayout={({ children }) => <PrerenderedTab>{children}</PrerenderedTab>}
         tabBar={(props) => <FloatingTabBar {...props} />}
       >
         {TABS.map(({ routeName }) => (

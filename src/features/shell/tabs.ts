@@ -1,6 +1,6 @@
 import type { GlyphName } from '@/components/Icon';
 
-interface TabDefinition {
+export interface TabDefinition {
   routeName: string;
   label: string;
   icon: GlyphName;
@@ -8,7 +8,14 @@ interface TabDefinition {
 }
 
 export const TABS: TabDefinition[] = [
-  { routeName: 'index', label: 'Challenges', icon: 'flag-outline', selectedIcon: 'flag' },
+  // Without its group, this route would have its layout's URL pattern. The router orders equal
+  // patterns with localeCompare, whose first call loads collation data during start-up.
+  {
+    routeName: '(challenges)/index',
+    label: 'Challenges',
+    icon: 'flag-outline',
+    selectedIcon: 'flag',
+  },
   { routeName: 'sounds', label: 'Sounds', icon: 'headset-outline', selectedIcon: 'headset' },
   { routeName: 'journal', label: 'Journal', icon: 'book-outline', selectedIcon: 'book' },
   { routeName: 'sky', label: 'Sky', icon: 'moon-outline', selectedIcon: 'moon' },

@@ -16,9 +16,11 @@ import { WeatherPanels } from './WeatherPanels';
 export function SkyScreen(): ReactElement {
   const palette = usePalette();
   const now = useCurrentMinute();
-  const { weather, refreshStatus, isCacheUnreadable, refreshWeather, watchWeather } = useSky(
-    (state) => state,
-  );
+  const weather = useSky((state) => state.weather);
+  const refreshStatus = useSky((state) => state.refreshStatus);
+  const isCacheUnreadable = useSky((state) => state.isCacheUnreadable);
+  const refreshWeather = useSky((state) => state.refreshWeather);
+  const watchWeather = useSky((state) => state.watchWeather);
   const [manualRefresh, setManualRefresh] = useState<'none' | 'pending' | 'finished'>('none');
 
   useFocusEffect(watchWeather);
