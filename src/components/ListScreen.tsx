@@ -1,19 +1,34 @@
-import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import {
+  FlatList,
+  InteractionManager,
+  Platform,
+  StyleSheet,
+  View,
+  type FlatListProps,
+} from 'react-native';
 import { Screen, useContentPadding } from './Screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SPACE } from './theme';
 
+/** Few enough rows that a new list paints promptly. The list adds the rest after its first layout. */
+export const INITIAL_ROW_COUNT = 4;
 /** Enough rows to fill a phone screen. */
-const ROWS_PER_BATCH = 7;
+export const ROWS_PER_SCREEN = 7;
 /** Screen heights of rows that stay mounted. */
 const DEFAULT_WINDOW_SIZE = 5;
+const BATCH_DEADLINE_MS = 16;
+
+// Without a deadline, React Native Web adds rows in requestIdleCallback, which Chromium may not
+// call until the page next changes. With one, it uses setTimeout, as phones do.
+if (Platform.OS === 'web') InteractionManager.setDeadline(BATCH_DEADLINE_MS);
 
 type ListProps<Item> = Pick<
   FlatListProps<Item>,
   | 'data'
   | 'renderItem'
   | 'windowSize'
+  | 'initialNumToRender'
   | 'ListHeaderComponent'
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
@@ -23,9 +38,9 @@ interface ListScreenProps<Item> extends ListProps<Item> {
   header: ScreenHeaderProps;
 }
 
-function RowSeparator(): ReactElement {
+const RowSeparator = memo(function RowSeparator(): ReactElement {
   return <View style={styles.separator} />;
-}
+});
 
 /** A virtualised list under a fixed header. */
 export function ListScreen<Item extends { id: string }>({
@@ -38,9 +53,9 @@ export function ListScreen<Item extends { id: string }>({
       <ScreenHeader {...header} />
       <FlatList
         windowSize={DEFAULT_WINDOW_SIZE}
+        initialNumToRender={INITIAL_ROW_COUNT}
         {...listProps}
-        initialNumToRender={ROWS_PER_BATCH}
-        maxToRenderPerBatch={ROWS_PER_BATCH}
+        maxToRenderPerBatch={ROWS_PER_SCREEN}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={RowSeparator}
         ListHeaderComponentStyle={styles.listHeader}

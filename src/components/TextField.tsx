@@ -7,6 +7,7 @@ import { Section } from './Section';
 import { Typography } from './Typography';
 
 export interface TextFieldProps extends Omit<InputProps, 'isInvalid'> {
+  /** The input is controlled: iOS resets an uncontrolled one to `defaultValue` on a theme change. */
   value: string;
   /** Shows a counter. Text past the limit is kept, because `maxLength` would cut a paste. */
   characterLimit?: number;

@@ -12,7 +12,7 @@ import type { Services } from '@/services/services';
 import type { ActionResult } from './actionErrors';
 
 /** The first batch fills a screen. Later ones are as large as they can be without delaying input. */
-const FIRST_BATCH_SIZE = 20;
+const FIRST_BATCH_SIZE = 10;
 const BATCH_SIZE = 250;
 
 interface JournalData {

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import * as v from 'valibot';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/FormTextField';
 import { layout } from '@/components/layout';
@@ -12,10 +11,9 @@ import { Section } from '@/components/Section';
 import { ConfirmSheet } from '@/components/sheet/ConfirmSheet';
 import { useSheet } from '@/components/sheet/sheetContext';
 import { useDiscardGuard } from '@/components/sheet/useDiscardGuard';
-import { SPACE } from '@/components/theme';
 import { formatDateTime } from '@/core/dateFormat';
 import { getExcerpt } from '@/core/text';
-import { entryBodySchema, TEXT_LIMITS } from '@/domain/fields';
+import { TEXT_LIMITS } from '@/domain/fields';
 import type { EntryContent, JournalEntry } from '@/domain/journal';
 import { useToday } from '@/hooks/useTick';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -23,12 +21,12 @@ import { getFailureMessage, type ActionResult } from '@/state/actionErrors';
 import { useJournal } from '@/state/storeHooks';
 import { ChallengeChips } from './ChallengeChips';
 import type { EditorContent } from './editorContent';
+import { entryFormSchema } from './entryForm';
 import { GENERAL_FILTER, getFilterChallengeId } from './journalFilter';
+import { SaveEntryButton } from './SaveEntryButton';
 import { useDraftSync } from './useDraftSync';
 
 const MAX_QUOTE_LENGTH = 60;
-
-const entryFormSchema = v.object({ body: entryBodySchema, link: v.string() });
 
 export function EntryEditor({ initialContent, savedEntry }: EditorContent): ReactElement {
   const { id } = initialContent;
@@ -39,7 +37,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
   const discardDraft = useJournal((state) => state.discardDraft);
   const [saveFailure, setSaveFailure] = useState<string | null>(null);
 
-  const { control, formState, getValues, handleSubmit } = useValidatedForm(entryFormSchema, {
+  const { control, getValues, handleSubmit } = useValidatedForm(entryFormSchema, {
     body: initialContent.body,
     link: initialContent.challengeId ?? GENERAL_FILTER,
   });
@@ -101,14 +99,7 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
     title: savedEntry ? 'Edit entry' : unsavedTitle,
     subtitle: savedEntry && formatDateTime(savedEntry.createdAt, today),
     hasBackButton: true,
-    actions: (
-      <Button
-        label="Save"
-        isDisabled={formState.errors.body !== undefined || formState.isSubmitting}
-        onPress={handleSave}
-        style={styles.saveButton}
-      />
-    ),
+    actions: <SaveEntryButton control={control} onPress={handleSave} />,
   };
 
   return (
@@ -151,7 +142,6 @@ export function EntryEditor({ initialContent, savedEntry }: EditorContent): Reac
 }
 
 const styles = StyleSheet.create({
-  saveButton: { paddingHorizontal: SPACE.wide },
   // A set height makes long text scroll inside the field, which then keeps the cursor in view.
   body: { flexGrow: 1, height: 96 },
 });

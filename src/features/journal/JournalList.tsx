@@ -1,22 +1,20 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { layout } from '@/components/layout';
-import { ListScreen } from '@/components/ListScreen';
-import { LoadFailure } from '@/components/LoadFailure';
-import { LoadingIndicator } from '@/components/LoadingIndicator';
+import { INITIAL_ROW_COUNT, ListScreen } from '@/components/ListScreen';
 import type { ScreenHeaderProps } from '@/components/ScreenHeader';
 import { UnreadableNotice } from '@/components/UnreadableNotice';
 import type { Attempt } from '@/domain/challenge';
 import { listAttemptNotes, listUnsavedDrafts } from '@/domain/journal';
-import { useJournalLoad } from '@/hooks/useJournalLoad';
+import { useFocusedSubscription } from '@/hooks/useFocusedSubscription';
 import { useToday } from '@/hooks/useTick';
-import { useChallenges, useJournal } from '@/state/storeHooks';
+import { useAppRuntime, useChallenges, useJournal } from '@/state/storeHooks';
 import { ChallengeChips } from './ChallengeChips';
 import { EntryCard } from './EntryCard';
 import { ALL_FILTER, matchesFilter, type JournalFilter } from './journalFilter';
+import { JournalPlaceholder } from './JournalPlaceholder';
 
 interface JournalListProps {
   header: ScreenHeaderProps;
@@ -26,10 +24,11 @@ interface JournalListProps {
   onFilterChange: (filter: JournalFilter) => void;
 }
 
-/** Subscribes apart from the list, because the editor stores a draft on each keystroke. */
+/** Ignores drafts while the editor covers it, because the editor stores one on each keystroke. */
 function DraftCards({ filter }: Pick<JournalListProps, 'filter'>): ReactElement[] {
   const today = useToday();
-  const drafts = useJournal((state) => state.drafts);
+  const { journal } = useAppRuntime().stores;
+  const drafts = useFocusedSubscription(journal.subscribe, () => journal.getState().drafts);
   const entries = useJournal((state) => state.entries);
   return listUnsavedDrafts(drafts, entries)
     .filter((draft) => matchesFilter(draft, filter))
@@ -43,7 +42,6 @@ export function JournalList({
   onFilterChange,
 }: JournalListProps): ReactElement {
   const today = useToday();
-  const loadStatus = useJournalLoad();
   const loadJournal = useJournal((state) => state.loadJournal);
   const entries = useJournal((state) => state.entries);
   const unreadableCount = useJournal((state) => state.unreadableCount);
@@ -54,27 +52,14 @@ export function JournalList({
     return challenge && attempt ? listAttemptNotes(challenge, attempt, matching) : matching;
   }, [entries, filter, challenge, attempt]);
 
+  // A new filter replaces every mounted row, so the list starts again from its initial rows.
+  const isFilterNew = useDeferredValue(filter) !== filter;
+
   function openNewEntry(): void {
     // A new entry cannot belong to an earlier attempt, so the list widens to show it.
     if (attempt) onFilterChange(filter);
     router.navigate(`/entry/new?filter=${filter}`);
   }
-
-  const emptyStates = {
-    idle: <LoadingIndicator />,
-    loading: <LoadingIndicator />,
-    failed: <LoadFailure subject="journal" onRetry={loadJournal} />,
-    ready: (
-      <EmptyState
-        icon="book-outline"
-        title={
-          filter === ALL_FILTER && unreadableCount === 0 ? 'No entries yet' : 'No entries to show'
-        }
-        message="Your thoughts stay on this device."
-        action={{ label: 'Write', onPress: openNewEntry }}
-      />
-    ),
-  };
 
   return (
     <ListScreen
@@ -82,9 +67,14 @@ export function JournalList({
         ...header,
         actions: <IconButton label="New entry" icon="add" kind="filled" onPress={openNewEntry} />,
       }}
-      data={visibleEntries}
+      data={isFilterNew ? visibleEntries.slice(0, INITIAL_ROW_COUNT) : visibleEntries}
       renderItem={({ item }) => <EntryCard item={item} today={today} />}
-      ListEmptyComponent={emptyStates[loadStatus]}
+      ListEmptyComponent={
+        <JournalPlaceholder
+          canOmitEntries={filter !== ALL_FILTER || unreadableCount > 0}
+          onWrite={openNewEntry}
+        />
+      }
       ListHeaderComponent={
         <View style={layout.stack}>
           <ChallengeChips

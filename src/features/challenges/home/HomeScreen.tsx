@@ -4,12 +4,13 @@ import { View, type ListRenderItemInfo } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { layout } from '@/components/layout';
-import { ListScreen } from '@/components/ListScreen';
+import { ListScreen, ROWS_PER_SCREEN } from '@/components/ListScreen';
 import { LoadFailure } from '@/components/LoadFailure';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { UnreadableNotice } from '@/components/UnreadableNotice';
 import { isActive, type Challenge } from '@/domain/challenge';
+import { useDeferredWhileUnfocused } from '@/hooks/useDeferredWhileUnfocused';
 import { useChallenges, useSettings } from '@/state/storeHooks';
 import { ChallengeCard } from './ChallengeCard';
 import { CompletionNotice } from './CompletionNotice';
@@ -49,8 +50,11 @@ const EMPTY_STATE = (
   />
 );
 
-export const HomeScreen = memo(function HomeScreen(): ReactElement {
-  const challenges = useChallenges((state) => state.challenges);
+const ChallengeList = memo(function ChallengeList({
+  challenges,
+}: {
+  challenges: Challenge[];
+}): ReactElement {
   const hasLoadFailed = useChallenges((state) => state.loadStatus === 'failed');
   const unreadableCount = useChallenges((state) => state.unreadableCount);
   const hasUnsavedCompletion = useChallenges((state) => state.hasUnsavedCompletion);
@@ -108,9 +112,16 @@ export const HomeScreen = memo(function HomeScreen(): ReactElement {
       data={activeChallenges}
       renderItem={renderCard}
       windowSize={WINDOW_SIZE}
+      // No transition precedes home, so its first paint must fill the screen.
+      initialNumToRender={ROWS_PER_SCREEN}
       ListHeaderComponent={hasNotices ? notices : null}
       ListEmptyComponent={isEmpty ? EMPTY_STATE : null}
       ListFooterComponent={<HomeFooter challenges={challenges} hasStarterIdeas={isEmpty} />}
     />
   );
 });
+
+export function HomeScreen(): ReactElement {
+  const challenges = useDeferredWhileUnfocused(useChallenges((state) => state.challenges));
+  return <ChallengeList challenges={challenges} />;
+}
