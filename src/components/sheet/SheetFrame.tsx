@@ -14,7 +14,7 @@ import {
 } from 'react';
 import { Keyboard, Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSystemBack } from '@/hooks/useSystemBack';
 import { InputComponentContext } from '../Input';
@@ -29,7 +29,7 @@ import { useDialogFocus } from './useDialogFocus';
  * irreversible action: it covers one position, and can expire before a slow sheet has mounted.
  */
 const TAP_GUARD_MS = 500;
-const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 // BottomSheetTextInput throws on blur in a browser.
 const SHEET_INPUT = Platform.OS === 'web' ? TextInput : BottomSheetTextInput;
 
@@ -53,7 +53,7 @@ function SheetHandle(): ReactElement {
 /** A closed, hidden sheet. Mounting it runs the libraries' one-time set-up ahead of the first tap. */
 export const SheetPreloader = memo(function SheetPreloader(): ReactElement {
   return (
-    <GestureHandlerRootView style={useThemedStyles().hidden}>
+    <GestureHandlerRootView style={{ display: 'none' }}>
       <BottomSheet index={-1}>
         <BottomSheetScrollView>{null}</BottomSheetScrollView>
       </BottomSheet>
@@ -135,7 +135,6 @@ export function SheetFrame({ isOpen, onClosed, children }: SheetFrameProps): Rea
 }
 
 const useThemedStyles = createThemedStyles((palette) => ({
-  hidden: { display: 'none' },
   backdrop: { backgroundColor: palette.backdrop },
   passThrough: { pointerEvents: 'box-none' },
   background: {

@@ -7,18 +7,15 @@ import { CORNER, SPACE } from '@/components/theme';
 import { createThemedStyles } from '@/components/themeContext';
 import { Typography } from '@/components/Typography';
 import { formatCount } from '@/core/text';
-import { isActive, type Challenge } from '@/domain/challenge';
+import { getLatestAttempt, isActive, type Challenge } from '@/domain/challenge';
+import { listNoteDays } from '@/domain/journal';
 import { findNextTarget } from '@/domain/milestones';
 import { getBestEarlierDays } from '@/domain/statistics';
 import { getCurrentDay, getStreakDays } from '@/domain/streak';
 import { useTick } from '@/hooks/useTick';
 import type { ChallengeProps } from '../ChallengeLoader';
+import { useChallengeNotes } from '../useChallengeNotes';
 import { DayGrid } from './DayGrid';
-
-interface DayGridCardProps extends ChallengeProps {
-  /** The days of the latest attempt that have a note. */
-  noteDays: number[];
-}
 
 function describeNextTarget(challenge: Challenge, streakDays: number): string {
   const target = findNextTarget(challenge, streakDays);
@@ -49,7 +46,9 @@ function LegendItem({
   );
 }
 
-export function DayGridCard({ challenge, noteDays }: DayGridCardProps): ReactElement {
+export function DayGridCard({ challenge }: ChallengeProps): ReactElement {
+  const notes = useChallengeNotes(challenge.id) ?? [];
+  const noteDays = [...new Set(listNoteDays(challenge, getLatestAttempt(challenge), notes))];
   const streakDays = useTick((now) => getStreakDays(challenge, now));
   const currentDay = useTick((now) => (isActive(challenge) ? getCurrentDay(challenge, now) : null));
   const bestDay = getBestEarlierDays(challenge);

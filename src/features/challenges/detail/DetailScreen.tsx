@@ -2,17 +2,16 @@ import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
+import { DeferredRender } from '@/components/DeferredRender';
 import { IconButton } from '@/components/IconButton';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Typography } from '@/components/Typography';
 import { getLatestAttempt, isActive } from '@/domain/challenge';
-import { listNoteDays } from '@/domain/journal';
 import { getLongestStreak, getStreakDays } from '@/domain/streak';
 import { useTick } from '@/hooks/useTick';
 import { describeTerms } from '../categories';
 import { ChallengeLoader, type ChallengeProps } from '../ChallengeLoader';
 import { StatisticsCard } from '../StatisticsCard';
-import { useChallengeNotes } from '../useChallengeNotes';
 import { DayGridCard } from './DayGridCard';
 import { DetailActions } from './DetailActions';
 import { ResultHero } from './ResultHero';
@@ -38,8 +37,6 @@ function StreakStatistics({ challenge }: ChallengeProps): ReactElement {
 const ChallengeDetail = memo(function ChallengeDetail({ challenge }: ChallengeProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const attempt = getLatestAttempt(challenge);
-  const notes = useChallengeNotes(challenge.id);
-  const noteDays = [...new Set(listNoteDays(challenge, attempt, notes ?? []))];
 
   // The actions are at the bottom, and the result of a reset or a give-up is at the top.
   useEffect(() => {
@@ -71,8 +68,10 @@ const ChallengeDetail = memo(function ChallengeDetail({ challenge }: ChallengePr
         <Typography variant="section">Failure rule</Typography>
         <Typography>{challenge.rule}</Typography>
       </Card>
-      <DayGridCard challenge={challenge} noteDays={noteDays} />
-      <DetailActions challenge={challenge} noteCount={notes?.length} />
+      <DayGridCard challenge={challenge} />
+      <DeferredRender>
+        <DetailActions challenge={challenge} />
+      </DeferredRender>
     </ScrollScreen>
   );
 });
