@@ -6,8 +6,9 @@ const { getDefaultConfig } = require('expo/metro-config');
  */
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
-  config.transformer.getTransformOptions = async () => ({
-    transform: { experimentalImportSupport: true, inlineRequires: true },
+  config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
+    // On web, Babel must transform the imports for its lazyImports option to apply.
+    transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
   });
   return config;
 }
