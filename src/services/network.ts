@@ -1,4 +1,5 @@
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { Platform } from 'react-native';
 
 export interface NetworkService {
   /** True only when the device reports no connection. An unknown state counts as online. */
@@ -21,7 +22,9 @@ export function createDeviceNetwork(): NetworkService {
   return {
     isOffline: async () => {
       disablePolling();
-      return (await refresh()).isConnected === false;
+      const { isConnected, type } = await refresh();
+      // A phone's `isConnected` is also false while `type` is unknown. A browser may give no type.
+      return Platform.OS === 'web' ? isConnected === false : type === 'none';
     },
     subscribeToOnline: (listener) => {
       disablePolling();

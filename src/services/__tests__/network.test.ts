@@ -31,10 +31,11 @@ it('configures NetInfo once, so that listeners survive', async () => {
 });
 
 it.each([
-  [false, true],
-  [true, false],
-  [null, false],
-])('reports isConnected %s as offline: %s', async (isConnected, expected) => {
-  NetInfo.refresh.mockResolvedValue({ isConnected, isInternetReachable: false });
+  ['none', false, true],
+  ['wifi', true, false],
+  ['unknown', false, false],
+  ['unknown', null, false],
+])('reports type %s with isConnected %s as offline: %s', async (type, isConnected, expected) => {
+  NetInfo.refresh.mockResolvedValue({ type, isConnected, isInternetReachable: false });
   expect(await createDeviceNetwork().isOffline()).toBe(expected);
 });
