@@ -1,14 +1,30 @@
 import { useIsFocused } from 'expo-router';
-import { Activity, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { Activity, useState, type ReactElement, type ReactNode } from 'react';
+import { useChallenges } from '@/state/storeHooks';
+
+interface PrerenderedTabProps {
+  /** True for a tab that mounts selected. It is not focused if a link opened a screen over it. */
+  isInitiallyOpen: boolean;
+  children: ReactNode;
+}
 
 /**
- * Until its tab is first focused, renders `children` in idle time and runs none of their effects.
- * They therefore read no storage and make no request.
+ * Until its tab first opens, renders `children` in idle time and runs none of their effects. They
+ * therefore read no storage and make no request.
  */
-export function PrerenderedTab({ children }: PropsWithChildren): ReactElement {
+export function PrerenderedTab({ isInitiallyOpen, children }: PrerenderedTabProps): ReactElement {
   const isFocused = useIsFocused();
-  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
-  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  const [hasOpened, setHasOpened] = useState(isInitiallyOpen);
+  if (isFocused && !hasOpened) setHasOpened(true);
 
-  return <Activity mode={hasBeenFocused ? 'visible' : 'hidden'}>{children}</Activity>;
+  // Hidden children receive no store updates, so they are remounted to drop a deleted challenge.
+  const challengeCount = useChallenges((state) => state.challenges.length);
+  const [renderKey, setRenderKey] = useState(challengeCount);
+  if (!hasOpened && renderKey !== challengeCount) setRenderKey(challengeCount);
+
+  return (
+    <Activity key={renderKey} mode={hasOpened ? 'visible' : 'hidden'}>
+      {children}
+    </Activity>
+  );
 }

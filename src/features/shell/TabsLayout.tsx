@@ -14,7 +14,9 @@ export function TabsLayout(): ReactElement {
     <HasTabBarContext value={true}>
       <Tabs
         screenOptions={{ headerShown: false, lazy: isLazy }}
-        screenLayout={({ children }) => <PrerenderedTab>{children}</PrerenderedTab>}
+        screenLayout={({ children }) => (
+          <PrerenderedTab isInitiallyOpen={isLazy}>{children}</PrerenderedTab>
+        )}
         tabBar={(props) => <FloatingTabBar {...props} />}
       >
         {TABS.map(({ routeName }) => (

@@ -15,17 +15,28 @@ import { PALETTES } from '@/components/theme';
 import { DAY_MS, SECOND_MS } from '@/core/time';
 import { getEntryKey } from '@/data/keys';
 
+/** Unlike the queries, `toJSON` includes a covered screen and omits a hidden Activity. */
+function listDrawnTexts(node) {
+  return typeof node === 'string' ? [node] : (node.children ?? []).flatMap(listDrawnTexts);
+}
+
 it('lies under a screen that a link opened', async () => {
   await renderApp({ url: '/settings' });
   expect(router.canGoBack()).toBe(true);
 });
 
+it('draws home under a screen that a link opened, for the swipe back', async () => {
+  await renderApp({ url: '/settings' });
+  expect(listDrawnTexts(screen.toJSON())).toContain('No commitments yet');
+});
+
 describe('a tab that has not been opened', () => {
+  const challenge = buildChallenge({ title: 'No lottery' });
   const entry = buildEntry({ body: 'A quiet day' });
   let services;
 
   beforeEach(async () => {
-    services = prepareServices({ challenges: [buildChallenge()], entries: [entry] });
+    services = prepareServices({ challenges: [challenge], entries: [entry] });
     jest.spyOn(services.storage, 'getItems');
     await renderApp({ services });
     await advanceTime(SECOND_MS);
@@ -70,12 +81,11 @@ describe('a tab that has not been opened', () => {
     expect(screen.getByText('Forest')).toHaveStyle({ color: PALETTES.dark.primaryText });
   });
 
-  it('opens without erased data', async () => {
+  it('keeps no erased data', async () => {
     await pressButton('Settings');
     await pressButton('Erase all data');
     await typeText('Type ERASE to confirm', 'ERASE');
     await pressButton(/^Erase$/);
-    await openTab('Journal');
-    expect(screen.queryByText('No sugar')).toBeNull();
+    expect(screen.queryByText(challenge.title, { includeHiddenElements: true })).toBeNull();
   });
 });
