@@ -1,7 +1,15 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { Keyboard } from 'react-native';
 import { InertView } from '../InertView';
+import { PendingSheet } from './PendingSheet';
 import { SheetContext, type SheetControls } from './sheetContext';
 import { useSheetFrameModule } from './useSheetFrameModule';
 
@@ -17,25 +25,28 @@ interface SheetState {
 export function SheetHost({ children }: PropsWithChildren): ReactElement {
   const [sheet, setSheet] = useState<SheetState>({ key: 0, content: null, isOpen: false });
   const pathname = usePathname();
-  const frameModule = useSheetFrameModule(sheet.isOpen);
+  const { frameModule, hasLoadFailed } = useSheetFrameModule(sheet.isOpen ? sheet.key : null);
+
+  const closeSheet = useCallback(() => {
+    setSheet((current) => (current.isOpen ? { ...current, isOpen: false } : current));
+  }, []);
 
   const controls = useMemo<SheetControls>(
     () => ({
       openSheet: (content) => {
         Keyboard.dismiss();
+        // A drawn sheet stays. One that still waits for `frameModule` is replaced.
         setSheet((current) =>
-          current.isOpen ? current : { key: current.key + 1, content, isOpen: true },
+          current.isOpen && frameModule ? current : { key: current.key + 1, content, isOpen: true },
         );
       },
-      closeSheet: () => {
-        setSheet((current) => (current.isOpen ? { ...current, isOpen: false } : current));
-      },
+      closeSheet,
     }),
-    [],
+    [frameModule, closeSheet],
   );
 
   // A sheet belongs to the screen that opened it.
-  useEffect(() => controls.closeSheet, [controls, pathname]);
+  useEffect(() => closeSheet, [closeSheet, pathname]);
 
   return (
     <SheetContext value={controls}>
@@ -43,6 +54,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactElement {
         {children}
       </InertView>
       {sheet.key === 0 && frameModule && <frameModule.SheetPreloader />}
+      {sheet.isOpen && !frameModule && <PendingSheet hasLoadFailed={hasLoadFailed} />}
       {sheet.content && frameModule && (
         <frameModule.SheetFrame
           key={sheet.key}

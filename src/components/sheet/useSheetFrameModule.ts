@@ -3,21 +3,26 @@ import { usePreload } from '@/hooks/usePreload';
 
 type SheetFrameModule = typeof import('./SheetFrame');
 
+interface SheetFrameLoad {
+  frameModule: SheetFrameModule | null;
+  hasLoadFailed: boolean;
+}
+
 /**
- * Loads SheetFrame after start-up, or as soon as `isNeeded`. Its animation and gesture libraries
- * are two fifths of the app's code, and the first screen needs none of them.
+ * Loads SheetFrame after start-up, or as soon as `openSheetKey` is not null. Its animation and
+ * gesture libraries are two fifths of the app's code, and the first screen needs none of them.
  */
-export function useSheetFrameModule(isNeeded: boolean): SheetFrameModule | null {
+export function useSheetFrameModule(openSheetKey: number | null): SheetFrameLoad {
   const [frameModule, setFrameModule] = useState<SheetFrameModule | null>(null);
-  const [loadError, setLoadError] = useState<unknown>(null);
+  const [failedSheetKey, setFailedSheetKey] = useState<number>();
   const loadModule = useCallback(() => import('./SheetFrame').then(setFrameModule), []);
 
-  // In a browser the module is a download. If the preload fails, the first sheet tries again.
+  // In a browser the module is a download. If the preload fails, each sheet tries again.
   usePreload(() => loadModule().catch(() => undefined));
   useEffect(() => {
-    if (isNeeded && !frameModule) loadModule().catch(setLoadError);
-  }, [isNeeded, frameModule, loadModule]);
+    if (openSheetKey === null || frameModule) return;
+    loadModule().catch(() => setFailedSheetKey(openSheetKey));
+  }, [openSheetKey, frameModule, loadModule]);
 
-  if (loadError) throw loadError;
-  return frameModule;
+  return { frameModule, hasLoadFailed: failedSheetKey === openSheetKey };
 }
