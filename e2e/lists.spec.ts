@@ -5,6 +5,9 @@ import { test } from './support/fixtures';
 
 const ROW_COUNT = 40;
 
+// Taller than the rows that a list renders first.
+test.use({ viewport: { width: 390, height: 1400 } });
+
 function buildRecords() {
   const startedAt = Date.now() - ROW_COUNT;
   let challenge = buildChallenge({ startedAt });
@@ -30,7 +33,7 @@ async function scrollToText(page, text) {
 test('the archive fills the screen without a scroll', async ({ page }) => {
   const records = buildRecords();
   await openWithRecords(page, records, `/challenge/${records.challenges[0].id}/archive`);
-  await expect(getText(page, 'Attempt #35')).toBeInViewport();
+  await expect(getText(page, 'Attempt #31')).toBeInViewport();
 });
 
 test.describe('the journal', () => {
@@ -42,14 +45,14 @@ test.describe('the journal', () => {
   });
 
   test('fills the screen without a scroll', async ({ page }) => {
-    await expect(getText(page, 'Note 34')).toBeInViewport();
+    await expect(getText(page, 'Note 31')).toBeInViewport();
   });
 
   test('fills the screen again after a change of filter', async ({ page }) => {
     await getRadio(page, 'General').click();
     await getText(page, 'No entries to show').waitFor();
     await getRadio(page, 'No sugar').click();
-    await expect(getText(page, 'Note 34')).toBeInViewport();
+    await expect(getText(page, 'Note 31')).toBeInViewport();
   });
 
   test('scrolls to its oldest entry after a change of filter', async ({ page }) => {

@@ -11,8 +11,6 @@ import { Screen, useContentPadding } from './Screen';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { SPACE } from './theme';
 
-/** Few enough rows that a new list paints promptly. The list adds the rest after its first layout. */
-export const INITIAL_ROW_COUNT = 4;
 /** Enough rows to fill a phone screen. */
 export const ROWS_PER_SCREEN = 7;
 /** Screen heights of rows that stay mounted. */
@@ -28,7 +26,6 @@ type ListProps<Item> = Pick<
   | 'data'
   | 'renderItem'
   | 'windowSize'
-  | 'initialNumToRender'
   | 'ListHeaderComponent'
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
@@ -53,8 +50,8 @@ export function ListScreen<Item extends { id: string }>({
       <ScreenHeader {...header} />
       <FlatList
         windowSize={DEFAULT_WINDOW_SIZE}
-        initialNumToRender={INITIAL_ROW_COUNT}
         {...listProps}
+        initialNumToRender={ROWS_PER_SCREEN}
         maxToRenderPerBatch={ROWS_PER_SCREEN}
         keyboardShouldPersistTaps="handled"
         ItemSeparatorComponent={RowSeparator}

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { layout } from '@/components/layout';
-import { INITIAL_ROW_COUNT, ListScreen } from '@/components/ListScreen';
+import { ListScreen, ROWS_PER_SCREEN } from '@/components/ListScreen';
 import type { ScreenHeaderProps } from '@/components/ScreenHeader';
 import { UnreadableNotice } from '@/components/UnreadableNotice';
 import type { Attempt } from '@/domain/challenge';
@@ -52,7 +52,7 @@ export function JournalList({
     return challenge && attempt ? listAttemptNotes(challenge, attempt, matching) : matching;
   }, [entries, filter, challenge, attempt]);
 
-  // A new filter replaces every mounted row, so the list starts again from its initial rows.
+  // A new filter replaces every mounted row, so the list starts again from one screen of them.
   const isFilterNew = useDeferredValue(filter) !== filter;
 
   function openNewEntry(): void {
@@ -67,7 +67,7 @@ export function JournalList({
         ...header,
         actions: <IconButton label="New entry" icon="add" kind="filled" onPress={openNewEntry} />,
       }}
-      data={isFilterNew ? visibleEntries.slice(0, INITIAL_ROW_COUNT) : visibleEntries}
+      data={isFilterNew ? visibleEntries.slice(0, ROWS_PER_SCREEN) : visibleEntries}
       renderItem={({ item }) => <EntryCard item={item} today={today} />}
       ListEmptyComponent={
         <JournalPlaceholder

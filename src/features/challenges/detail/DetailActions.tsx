@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { LinkRow } from '@/components/LinkRow';
@@ -7,14 +7,11 @@ import { useSheet } from '@/components/sheet/sheetContext';
 import { SPACE } from '@/components/theme';
 import { formatCount } from '@/core/text';
 import { isActive } from '@/domain/challenge';
-import { listFrequentReasons } from '@/domain/statistics';
 import type { ChallengeProps } from '../ChallengeLoader';
 import { useChallengeNotes } from '../useChallengeNotes';
 import { DeleteChallengeSheet } from './DeleteChallengeSheet';
 import { GiveUpSheet } from './GiveUpSheet';
 import { ResetSheet } from './ResetSheet';
-
-const MAX_REASON_CHIPS = 3;
 
 function NotesLink({ challenge }: ChallengeProps): ReactElement {
   const notes = useChallengeNotes(challenge.id);
@@ -32,17 +29,11 @@ function NotesLink({ challenge }: ChallengeProps): ReactElement {
 export function DetailActions({ challenge }: ChallengeProps): ReactElement {
   const { openSheet } = useSheet();
   const typedReasonRef = useRef('');
-  // Ranked here, so that the sheet opens without scanning every attempt.
-  const frequentReasons = useMemo(
-    () => listFrequentReasons(challenge, MAX_REASON_CHIPS),
-    [challenge],
-  );
 
   function openResetSheet(): void {
     openSheet(
       <ResetSheet
         challenge={challenge}
-        frequentReasons={frequentReasons}
         initialReason={typedReasonRef.current}
         onReasonChange={(text) => {
           typedReasonRef.current = text;

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { memo, useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { Card } from '@/components/Card';
-import { DeferredRender } from '@/components/DeferredRender';
 import { IconButton } from '@/components/IconButton';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { Typography } from '@/components/Typography';
@@ -69,9 +68,7 @@ const ChallengeDetail = memo(function ChallengeDetail({ challenge }: ChallengePr
         <Typography>{challenge.rule}</Typography>
       </Card>
       <DayGridCard challenge={challenge} />
-      <DeferredRender>
-        <DetailActions challenge={challenge} />
-      </DeferredRender>
+      <DetailActions challenge={challenge} />
     </ScrollScreen>
   );
 });

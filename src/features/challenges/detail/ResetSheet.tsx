@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import * as v from 'valibot';
 import { Chip } from '@/components/Chip';
@@ -12,16 +12,17 @@ import { formatDurationInWords } from '@/core/durationFormat';
 import { getExcerpt } from '@/core/text';
 import { getLatestAttempt } from '@/domain/challenge';
 import { optionalReasonSchema, TEXT_LIMITS } from '@/domain/fields';
+import { listFrequentReasons } from '@/domain/statistics';
 import { getElapsedMs } from '@/domain/streak';
 import { useTick } from '@/hooks/useTick';
 import { getFailureMessage } from '@/state/actionErrors';
 import { useChallenges } from '@/state/storeHooks';
 import type { ChallengeProps } from '../ChallengeLoader';
 
+const MAX_REASON_CHIPS = 3;
 const MAX_CHIP_LENGTH = 32;
 
 interface ResetSheetProps extends ChallengeProps {
-  frequentReasons: string[];
   /** The opener keeps the typed reason, so that closing the sheet does not discard it. */
   initialReason: string;
   onReasonChange: (text: string) => void;
@@ -29,13 +30,16 @@ interface ResetSheetProps extends ChallengeProps {
 
 export function ResetSheet({
   challenge,
-  frequentReasons,
   initialReason,
   onReasonChange,
 }: ResetSheetProps): ReactElement {
   const styles = useThemedStyles();
   const resetStreak = useChallenges((state) => state.resetStreak);
   const streakText = useTick((now) => formatDurationInWords(getElapsedMs(challenge, now)));
+  const frequentReasons = useMemo(
+    () => listFrequentReasons(challenge, MAX_REASON_CHIPS),
+    [challenge],
+  );
   const [reasonText, setReasonText] = useState(initialReason);
   const reasonError = v.safeParse(optionalReasonSchema, reasonText).issues?.[0].message;
 

@@ -4,7 +4,7 @@ import { View, type ListRenderItemInfo } from 'react-native';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { layout } from '@/components/layout';
-import { ListScreen, ROWS_PER_SCREEN } from '@/components/ListScreen';
+import { ListScreen } from '@/components/ListScreen';
 import { LoadFailure } from '@/components/LoadFailure';
 import { Notice } from '@/components/Notice';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -112,8 +112,6 @@ const ChallengeList = memo(function ChallengeList({
       data={activeChallenges}
       renderItem={renderCard}
       windowSize={WINDOW_SIZE}
-      // No transition precedes home, so its first paint must fill the screen.
-      initialNumToRender={ROWS_PER_SCREEN}
       ListHeaderComponent={hasNotices ? notices : null}
       ListEmptyComponent={isEmpty ? EMPTY_STATE : null}
       ListFooterComponent={<HomeFooter challenges={challenges} hasStarterIdeas={isEmpty} />}

@@ -60,7 +60,7 @@ it('opens only the notes of an attempt in one tap', async () => {
 
 it('has a section of past challenges', async () => {
   const past = markCompleted(buildChallenge({ title: 'Cold showers' }));
-  await openArchive([buildChallenge(), past]);
+  await openArchive([challenge, past]);
   expect(screen.getByRole('heading', { name: 'Past challenges' })).toBeVisible();
   await pressButton('Cold showers');
   expect(screen).toHavePathname(`/challenge/${past.id}`);
