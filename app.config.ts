@@ -15,10 +15,10 @@ export function createExpoConfig(repositoryRoot: string): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${imageDirectory}/icon.png`,
-    ios: { bundleIdentifier: 'app.stillvow', buildNumber: '1', supportsTablet: true },
+    ios: { bundleIdentifier: 'app.stillvow', buildNumber: '2', supportsTablet: true },
     android: {
       package: 'app.stillvow',
-      versionCode: 1,
+      versionCode: 2,
       // The default copies the app's storage to Google Drive.
       allowBackup: false,
       adaptiveIcon: {
