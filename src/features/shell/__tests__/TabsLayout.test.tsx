@@ -81,11 +81,22 @@ describe('a tab that has not been opened', () => {
     expect(screen.getByText('Forest')).toHaveStyle({ color: PALETTES.dark.primaryText });
   });
 
-  it('keeps no erased data', async () => {
-    await pressButton('Settings');
-    await pressButton('Erase all data');
-    await typeText('Type ERASE to confirm', 'ERASE');
-    await pressButton(/^Erase$/);
-    expect(screen.queryByText(challenge.title, { includeHiddenElements: true })).toBeNull();
+  describe('after Erase all data', () => {
+    beforeEach(async () => {
+      await pressButton('Settings');
+      await pressButton('Erase all data');
+      await typeText('Type ERASE to confirm', 'ERASE');
+      await pressButton(/^Erase$/);
+    });
+
+    it('keeps no erased data', () => {
+      expect(screen.queryByText(challenge.title, { includeHiddenElements: true })).toBeNull();
+    });
+
+    it('opens without erased data', async () => {
+      await openTab('Journal');
+      expect(screen.getByText('No entries yet')).toBeVisible();
+      expect(screen.queryByText(challenge.title)).toBeNull();
+    });
   });
 });
