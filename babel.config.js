@@ -1,5 +1,6 @@
 module.exports = {
-  // React Native loads each component on first use. This makes React Native Web do the same.
+  // Evaluates every web import on first use. Inline requires skip default imports, so all of React
+  // Native Web would run at start-up. React Native already loads its components on first use.
   presets: [['babel-preset-expo', { web: { lazyImports: () => true } }]],
   // Jest runs CommonJS modules, which cannot call import().
   env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
